@@ -1,0 +1,4 @@
+package season
+
+// Auctions is a SEAM.
+type Auctions struct{}

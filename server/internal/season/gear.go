@@ -1,0 +1,4 @@
+package season
+
+// Gear is a SEAM.
+type Gear struct{}

@@ -1,0 +1,4 @@
+package season
+
+// Talents is a SEAM.
+type Talents struct{}

@@ -1,0 +1,4 @@
+package season
+
+// Vault is a SEAM.
+type Vault struct{}

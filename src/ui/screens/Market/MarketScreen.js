@@ -1,0 +1,4 @@
+/** SEAM */
+export function MarketScreen() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** SEAM */
+export function SavedBuildsScreen() {
+    return null;
+}

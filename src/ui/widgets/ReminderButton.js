@@ -1,0 +1,4 @@
+/** SEAM */
+export function ReminderButton() {
+    return null;
+}
