@@ -1,4 +1,17 @@
 package season
 
-// Talents is a SEAM.
-type Talents struct{}
+// Talents holds the talent facts that the publisher's trees lack.
+type Talents struct {
+	PointLimits               TalentPointLimits `yaml:"pointLimits"`
+	ApexMaxRank               int               `yaml:"apexMaxRank"`
+	GrantedNodeIDs            []int             `yaml:"grantedNodeIds"`
+	UnlistedNodeIDs           map[int][]int     `yaml:"unlistedNodeIds"`
+	AscendingHeroOrderSpecIDs []int             `yaml:"ascendingHeroOrderSpecIds"`
+}
+
+// TalentPointLimits holds the points that can be spent in each tree at the level cap.
+type TalentPointLimits struct {
+	Class int `yaml:"class"`
+	Spec  int `yaml:"spec"`
+	Hero  int `yaml:"hero"`
+}
