@@ -1,0 +1,148 @@
+schemas:
+  VaultStatus:
+    type: object
+    description: One character's Great Vault for one week, derived from what the publisher shows at each logout.
+    x-go-type: vault.Status
+    x-go-type-import:
+      path: ninefold/server/internal/vault
+    required: [characterId, weekStart, weekEnd, raidKills, dungeonRuns, worldActivities, slotsUnlocked, rows, history]
+    properties:
+      characterId:
+        type: string
+      weekStart:
+        type: integer
+        format: int64
+      weekEnd:
+        type: integer
+        format: int64
+      raidKills:
+        type: integer
+        minimum: 0
+      dungeonRuns:
+        type: array
+        description: The key level of each run, best first. A run with no known key level is 0.
+        items:
+          type: integer
+          minimum: 0
+      worldActivities:
+        type: integer
+        minimum: 0
+      slotsUnlocked:
+        type: integer
+        minimum: 0
+        maximum: 9
+      lastLogoutAt:
+        type: integer
+        format: int64
+        description: The logout that the data comes from. Absent until the character has been loaded.
+      rows:
+        type: object
+        required: [raid, dungeons, world]
+        properties:
+          raid:
+            $ref: '#/components/schemas/VaultRow'
+          dungeons:
+            $ref: '#/components/schemas/VaultRow'
+          world:
+            $ref: '#/components/schemas/VaultRow'
+      history:
+        type: array
+        description: The tracked weeks among the past four, oldest first.
+        maxItems: 4
+        items:
+          type: object
+          required: [weekStart, slotsUnlocked]
+          properties:
+            weekStart:
+              type: integer
+              format: int64
+            slotsUnlocked:
+              type: integer
+              minimum: 0
+              maximum: 9
+  VaultRow:
+    type: object
+    required: [count, observedCount, remainingCount, accuracy, slots, activities]
+    properties:
+      count:
+        type: integer
+        minimum: 0
+        description: The larger of observedCount and the player's edit.
+      observedCount:
+        type: integer
+        minimum: 0
+      remainingCount:
+        type: integer
+        minimum: 0
+        description: The activities that the next slot needs; 0 when all three are unlocked.
+      accuracy:
+        type: string
+        enum: [exact, estimated, lowerBound, edited]
+      trackedSince:
+        type: integer
+        format: int64
+        description: Without a baseline, the logout from which this row's counters are followed.
+      slots:
+        type: array
+        minItems: 3
+        maxItems: 3
+        items:
+          $ref: '#/components/schemas/VaultSlot'
+      activities:
+        type: array
+        description: The observed activities, best first.
+        items:
+          $ref: '#/components/schemas/VaultActivity'
+  VaultGrade:
+    type: object
+    description: How hard an activity was, and its reward. A property that is unknown or does not apply is absent.
+    properties:
+      difficulty:
+        type: string
+        enum: [LFR, NORMAL, HEROIC, MYTHIC]
+      level:
+        type: integer
+        description: The key level or the world tier.
+      itemLevel:
+        type: integer
+        description: Absent when the season data does not cover the current season.
+  VaultSlot:
+    allOf:
+      - $ref: '#/components/schemas/VaultGrade'
+      - type: object
+        required: [threshold, isUnlocked]
+        properties:
+          threshold:
+            type: integer
+          isUnlocked:
+            type: boolean
+          isMinimum:
+            type: boolean
+            description: The activity that sets this slot may have been of a higher level.
+          upgrade:
+            description: Completing count more activities of this grade raises the slot to its itemLevel.
+            allOf:
+              - $ref: '#/components/schemas/VaultGrade'
+              - type: object
+                required: [count]
+                properties:
+                  count:
+                    type: integer
+                    minimum: 1
+  VaultActivity:
+    allOf:
+      - $ref: '#/components/schemas/VaultGrade'
+      - type: object
+        required: [kind]
+        properties:
+          kind:
+            type: string
+            enum: [boss, keystone, dungeon, delve, prey, weeklyQuest]
+          sourceId:
+            type: integer
+            description: The journal encounter of a boss, the keystone dungeon of a keystone, the journal instance of a dungeon.
+          completedAt:
+            type: integer
+            format: int64
+          isOverTime:
+            type: boolean
