@@ -1,0 +1,90 @@
+-- +goose Up
+
+-- The state of the last attempt to read an account's character list in one region.
+CREATE TABLE rosters (
+    account_id  bigint NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    region      text   NOT NULL,
+    imported_at timestamptz,
+    failure     text   NOT NULL,
+    PRIMARY KEY (account_id, region)
+);
+
+CREATE TABLE characters (
+    key            bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    account_id     bigint      NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    id             text        NOT NULL,
+    region         text        NOT NULL,
+    line           text        NOT NULL,
+    realm_slug     text        NOT NULL,
+    name_slug      text        NOT NULL,
+    publisher_id   bigint      NOT NULL,
+    name           text        NOT NULL,
+    level          integer     NOT NULL,
+    class_id       integer     NOT NULL,
+    faction        text        NOT NULL,
+    -- Both map a locale to names. profile_names wins where it has the locale.
+    roster_names   jsonb       NOT NULL,
+    profile_names  jsonb       NOT NULL DEFAULT '{}',
+    status         text        NOT NULL DEFAULT 'listed',
+    spec_id        integer,
+    item_level     integer,
+    mplus_score    double precision,
+    last_logout_at timestamptz,
+    failure        text        NOT NULL DEFAULT '',
+    fetched_at     timestamptz NOT NULL,
+    validated_at   timestamptz NOT NULL,
+    -- Deferred, because two characters can exchange names between imports.
+    UNIQUE (account_id, id) DEFERRABLE INITIALLY DEFERRED
+);
+CREATE INDEX characters_id_index ON characters (id);
+
+-- Not a child of characters: the player's choices outlive the retention limit of publisher data.
+CREATE TABLE character_preferences (
+    account_id   bigint  NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    character_id text    NOT NULL,
+    pinned       boolean NOT NULL,
+    hidden       boolean NOT NULL,
+    UNIQUE (account_id, character_id)
+);
+
+CREATE TABLE character_documents (
+    character_key  bigint      NOT NULL REFERENCES characters ON DELETE CASCADE,
+    resource       text        NOT NULL,
+    -- Empty for a resource without names.
+    locale         text        NOT NULL,
+    -- NULL records that the publisher has no such document.
+    content        json,
+    last_logout_at timestamptz NOT NULL,
+    fetched_at     timestamptz NOT NULL,
+    PRIMARY KEY (character_key, resource, locale)
+);
+
+CREATE TABLE roster_refreshes (
+    account_id bigint      NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    region     text        NOT NULL,
+    locale     text        NOT NULL,
+    -- When every row was last queued.
+    started_at timestamptz NOT NULL,
+    -- When any row was last queued.
+    queued_at  timestamptz NOT NULL,
+    PRIMARY KEY (account_id, region, locale)
+);
+
+CREATE TABLE character_refresh_queue (
+    character_key bigint NOT NULL REFERENCES characters ON DELETE CASCADE,
+    locale        text   NOT NULL,
+    claimed_at    timestamptz,
+    PRIMARY KEY (character_key, locale)
+);
+
+-- When the player last asked for each action that calls the publisher.
+CREATE TABLE roster_requests (
+    account_id   bigint      NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    action       text        NOT NULL,
+    requested_at timestamptz NOT NULL,
+    PRIMARY KEY (account_id, action)
+);
+
+-- +goose Down
+DROP TABLE roster_requests, character_refresh_queue, roster_refreshes, character_documents, character_preferences,
+    characters, rosters;
