@@ -292,6 +292,7 @@ components:
         - hidden
         - lastLogoutAt
         - fetchedAt
+        - vault
       properties:
         id:
           type: string
@@ -361,6 +362,11 @@ components:
         fetchedAt:
           type: integer
           format: int64
+        vault:
+          description: Null unless the character is an available current-game character at the level cap.
+          nullable: true
+          allOf:
+            - $ref: '#/components/schemas/VaultStatus'
     CharacterEvent:
       type: object
       description: Sent on the account's live topic when one row has been refreshed.
