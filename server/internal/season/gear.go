@@ -1,4 +1,7 @@
 package season
 
-// Gear is a SEAM.
-type Gear struct{}
+// Gear holds the current game's rules for equipment.
+type Gear struct {
+	// EnchantableSlots holds the publisher's slot types, such as FINGER_1.
+	EnchantableSlots []string `yaml:"enchantableSlots"`
+}
