@@ -29,10 +29,13 @@ CREATE TABLE characters (
     spec_id        integer,
     item_level     integer,
     mplus_score    double precision,
+    mplus_season   integer     NOT NULL DEFAULT 0,
     last_logout_at timestamptz,
     failure        text        NOT NULL DEFAULT '',
     fetched_at     timestamptz NOT NULL,
     validated_at   timestamptz NOT NULL,
+    -- A rename keeps these columns. A transfer changes the realm and the publisher id.
+    UNIQUE (account_id, region, realm_slug, publisher_id),
     -- Deferred, because two characters can exchange names between imports.
     UNIQUE (account_id, id) DEFERRABLE INITIALLY DEFERRED
 );
@@ -41,10 +44,12 @@ CREATE INDEX characters_id_index ON characters (id);
 -- Not a child of characters: the player's choices outlive the retention limit of publisher data.
 CREATE TABLE character_preferences (
     account_id   bigint  NOT NULL REFERENCES accounts ON DELETE CASCADE,
-    character_id text    NOT NULL,
+    region       text    NOT NULL,
+    realm_slug   text    NOT NULL,
+    publisher_id bigint  NOT NULL,
     pinned       boolean NOT NULL,
     hidden       boolean NOT NULL,
-    UNIQUE (account_id, character_id)
+    PRIMARY KEY (account_id, region, realm_slug, publisher_id)
 );
 
 CREATE TABLE character_documents (

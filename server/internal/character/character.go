@@ -12,6 +12,9 @@ import (
 // ErrNotFound means that the account has no character with the requested id.
 var ErrNotFound = problem.New(problem.NotFound, "character_not_found", "the account has no character with this id")
 
+// minProfileLevel is the level at which the publisher creates a character's profile.
+const minProfileLevel = 10
+
 // Status says whether the publisher has a profile for a character.
 type Status string
 
@@ -79,6 +82,8 @@ type Progress struct {
 	SpecID     *int
 	ItemLevel  *int
 	MplusScore *float64
+	// MplusSeasonID is the keystone season that MplusScore belongs to.
+	MplusSeasonID int
 }
 
 // Names holds the localized names of a roster row. A name that is not known in the locale is empty.

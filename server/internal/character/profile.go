@@ -87,7 +87,9 @@ type Instance struct {
 	Name          string `json:"name"`
 	ExpansionID   int    `json:"expansionId"`
 	ExpansionName string `json:"expansionName"`
-	Modes         []Mode `json:"modes"`
+	// InCurrentSeason is true when the publisher also lists the instance under its "Current Season" tier.
+	InCurrentSeason bool   `json:"inCurrentSeason"`
+	Modes           []Mode `json:"modes"`
 }
 
 // Mode is the progress in an Instance on one difficulty. It lists only bosses with a kill.

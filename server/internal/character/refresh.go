@@ -1,0 +1,142 @@
+package character
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"sync"
+
+	"ninefold/server/internal/game"
+)
+
+// RefreshCharacter refreshes one character for a job, in the locale that its owner last used, and announces the row.
+func (s *Service) RefreshCharacter(ctx context.Context, key int64) error {
+	locale, err := s.deps.Store.FindLatestLocale(ctx, key)
+	if err != nil {
+		return err
+	}
+	character, err := s.deps.Store.FindCharacterByKey(ctx, key, locale)
+	if err != nil {
+		return err
+	}
+	if err := s.refreshProfile(ctx, character, locale); err != nil {
+		return err
+	}
+	return s.announceRow(ctx, View{AccountID: character.AccountID, Region: character.Region, Locale: locale}, key)
+}
+
+// refreshProfile reads a character's summary, then the documents that its row needs, and stores what it could read.
+func (s *Service) refreshProfile(ctx context.Context, character Character, locale game.Locale) error {
+	summary, err := s.fetchOwnSummary(ctx, character, locale)
+	if isMissing(err) {
+		return s.deleteProfile(ctx, character)
+	}
+	if err != nil {
+		return fmt.Errorf("fetch summary of %s: %w", character.ID, err)
+	}
+	character.applySummary(summary)
+	character.FetchedAt = s.deps.Now()
+
+	var rowErr error
+	switch {
+	case character.Line == game.LineForever:
+		rowErr = s.refreshForeverRow(ctx, &character, locale)
+	case character.HasVault(s.deps.MaxLevel):
+		rowErr = s.refreshActivity(ctx, &character, locale)
+	}
+	return errors.Join(rowErr, s.deps.Store.SaveProfile(ctx, character, locale))
+}
+
+// fetchOwnSummary returns game.ErrNotFound also when the address now belongs to another character, or when the
+// publisher still declares an unavailable character invalid.
+func (s *Service) fetchOwnSummary(ctx context.Context, character Character, locale game.Locale) (Summary, error) {
+	summary, err := s.deps.Source.FetchSummary(ctx, character.Address, locale)
+	if err != nil {
+		return Summary{}, err
+	}
+	if summary.PublisherID != character.PublisherID {
+		return Summary{}, game.ErrNotFound
+	}
+	if character.Status == StatusUnavailable {
+		return summary, s.checkValidity(ctx, character)
+	}
+	return summary, nil
+}
+
+func (c *Character) applySummary(summary Summary) {
+	// A Forever summary has neither field, so the derived values stay until they are derived again.
+	if c.Line == game.LineForever {
+		summary.SpecID, summary.Names.Spec = c.SpecID, c.Names.Spec
+		summary.ItemLevel = cmp.Or(summary.ItemLevel, c.ItemLevel)
+	}
+	c.Status = StatusAvailable
+	c.Level = summary.Level
+	c.ClassID = summary.ClassID
+	c.Faction = summary.Faction
+	c.SpecID = summary.SpecID
+	c.ItemLevel = summary.ItemLevel
+	c.Names = summary.Names
+	c.LastLogoutAt = summary.LastLogoutAt
+}
+
+func (s *Service) refreshForeverRow(ctx context.Context, character *Character, locale game.Locale) error {
+	row, err := s.forever.DescribeForever(ctx, *character, locale)
+	if err == nil || row.SpecID != nil {
+		character.SpecID, character.Names.Spec = row.SpecID, row.SpecName
+	}
+	character.ItemLevel = cmp.Or(row.ItemLevel, character.ItemLevel)
+	return err
+}
+
+// refreshActivity syncs the documents behind the score and the vault concurrently, and hands them to the observer.
+func (s *Service) refreshActivity(ctx context.Context, character *Character, locale game.Locale) error {
+	var (
+		activity                           Activity
+		keystoneErr, raidsErr, dungeonsErr error
+		statisticsErr, questsErr           error
+		progress                           Progress
+		group                              sync.WaitGroup
+	)
+	group.Go(func() { progress, keystoneErr = s.syncKeystones(ctx, *character, locale, &activity) })
+	group.Go(func() { activity.Raids, raidsErr = Sync(ctx, s, s.RaidsResource(), *character, locale) })
+	group.Go(func() { activity.Dungeons, dungeonsErr = Sync(ctx, s, s.dungeonsResource(), *character, locale) })
+	statisticIDs, questIDs := s.observer.ListTrackedIDs()
+	if len(statisticIDs) > 0 {
+		group.Go(func() {
+			activity.Statistics, statisticsErr = Sync(ctx, s, s.statisticsResource(statisticIDs), *character, locale)
+		})
+	}
+	if len(questIDs) > 0 {
+		group.Go(func() { activity.Quests, questsErr = Sync(ctx, s, s.questsResource(questIDs), *character, locale) })
+	}
+	group.Wait()
+
+	character.Progress = progress
+	observerErr := s.observer.ObserveActivity(ctx, *character, activity)
+	return errors.Join(keystoneErr, raidsErr, dungeonsErr, statisticsErr, questsErr, observerErr)
+}
+
+// syncKeystones sets the two keystone documents of activity, and returns the character's progress with its score.
+// The stored score stays when the profile or the current season cannot be read.
+func (s *Service) syncKeystones(
+	ctx context.Context, character Character, locale game.Locale, activity *Activity,
+) (Progress, error) {
+	progress := character.Progress
+	profile, err := Sync(ctx, s, s.KeystoneProfileResource(), character, locale)
+	activity.KeystoneProfile, activity.KeystoneSeason = profile, Document[KeystoneSeason]{Stale: true}
+	if err != nil {
+		return progress, err
+	}
+	season, err := s.deps.GetSeason(ctx, character.Region)
+	if err != nil {
+		return progress, err
+	}
+	progress.MplusScore, progress.MplusSeasonID = getSeasonScore(profile, season), season.ID
+	if !hasPlayedSeason(profile, season) {
+		activity.KeystoneSeason = newUnplayedSeason(profile)
+		return progress, nil
+	}
+	activity.KeystoneSeason, err = Sync(ctx, s, s.keystoneSeasonResource(season.ID), character, locale)
+	return progress, err
+}
