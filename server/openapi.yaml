@@ -49,11 +49,7 @@ paths:
       operationId: refreshCharacters
       summary: Starts a refresh, unless the account requested one in the last 10 seconds.
       parameters:
-        - name: region
-          in: query
-          description: The default is the region and locale of the account's latest refresh.
-          schema:
-            $ref: '#/components/schemas/Region'
+        - $ref: '#/components/parameters/Region'
         - $ref: '#/components/parameters/Locale'
       responses:
         '202':
@@ -266,8 +262,9 @@ components:
           type: string
           nullable: true
           description: >
-            Why the roster or some rows could not be updated: publisher_unavailable or quota_exhausted. An empty roster
-            can also have publisher_forbidden, for which the game's data-sharing setting is a possible cause.
+            Why the roster or some rows could not be updated: publisher_unavailable or quota_exhausted. A roster that
+            has never been read can also have publisher_sign_in_required, or publisher_forbidden, for which the game's
+            data-sharing setting is a possible cause.
         otherRegions:
           type: array
           description: The other regions in which the account has characters, largest first.
