@@ -2,6 +2,8 @@
 // docs/vault.md explains the method and its limits.
 package vault
 
+import "ninefold/server/internal/character"
+
 // RowName identifies one of the vault's three rows.
 type RowName string
 
@@ -74,9 +76,9 @@ type Row struct {
 
 // Grade is how hard an activity was, and the item level that it earns. A zero field is unknown or does not apply.
 type Grade struct {
-	Difficulty string `json:"difficulty,omitempty"`
-	Level      int    `json:"level,omitempty"`
-	ItemLevel  int    `json:"itemLevel,omitempty"`
+	Difficulty character.Difficulty `json:"difficulty,omitempty"`
+	Level      int                  `json:"level,omitempty"`
+	ItemLevel  int                  `json:"itemLevel,omitempty"`
 }
 
 // Slot is one reward choice. Its Grade is that of the row's Threshold-th best activity.

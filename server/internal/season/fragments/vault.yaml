@@ -25,7 +25,7 @@ vault:
       - [40774, 61787]
       - [40775, 61788]
       - [40776, 61789]
-  # Quest ids and tiers are those that wowaudit/core used in December 2026. The game clears them at each reset.
+  # The game clears these quests at each reset. docs/vault.md names the sources of their ids and tiers.
   # Every completed Prey quest is one activity.
   preyHunts:
     - tier: 1 # Normal
@@ -52,7 +52,10 @@ vault:
     - {tier: 1, questIds: [90573, 90574, 90575, 90576]} # Saltheril's Soiree
     - {tier: 1, questIds: [94581]} # Stormarion Assault
     - tier: 1 # Unity Against the Void
-      questIds: [93766, 93767, 93769, 93889, 93890, 93891, 93892, 93909, 93910, 93911, 93912, 93913, 94457]
+      questIds: [
+        93766, 93767, 93769, 93889, 93890, 93891, 93892, 93909, 93910, 93911, 93912, 93913, 94457, 95842, 95843,
+        96727, 98232
+      ]
   # thresholds: the activities that unlock slots 1 to 3.
   # rewards: ascending; each applies from its difficulty and level (key level or tier) up to the next entry.
   raidRow:
