@@ -1,0 +1,112 @@
+import { useMutation } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef } from 'react';
+import { useApi } from 'api/client';
+import { useWeek } from 'api/gamedata';
+import { useIsLiveConnected, useLiveEvent } from 'api/live';
+import { useApiCache, useApiQuery } from 'api/queries';
+import { updateCharacter } from 'domain/roster';
+import { MINUTE_MS } from 'domain/time';
+import { rollOverCharacters } from 'domain/vault';
+import { useDataLocale, useRegion } from 'stores/settings';
+
+/** @typedef {import('api/schema').components['schemas']['Character']} Character */
+/** @typedef {import('api/schema').components['schemas']['CharacterList']} Roster */
+
+export const CHARACTERS_PATH = '/characters';
+
+const ROSTER_STALE_TIME_MS = MINUTE_MS;
+const POLL_INTERVAL_MS = 1000;
+const POLL_INTERVAL_WITH_SOCKET_MS = 4000;
+
+/**
+ * Reads the account's roster in the current region, with each vault rolled over at the weekly reset. While rows are
+ * pending it polls, which covers a socket that is down or has missed an event.
+ *
+ * @returns {import('@tanstack/react-query').UseQueryResult<Roster>}
+ */
+export function useCharacters() {
+    const { weekStart } = useWeek();
+    const pollIntervalMs = useIsLiveConnected() ? POLL_INTERVAL_WITH_SOCKET_MS : POLL_INTERVAL_MS;
+    const rollOverRoster = useCallback(
+        (roster) => ({ ...roster, characters: rollOverCharacters(roster.characters, weekStart) }),
+        [weekStart]
+    );
+    return useApiQuery({
+        path: CHARACTERS_PATH,
+        staleTime: ROSTER_STALE_TIME_MS,
+        select: rollOverRoster,
+        refetchInterval: ({ state }) => (state.data?.pendingCount > 0 && !state.error ? pollIntervalMs : false)
+    });
+}
+
+/** Applies the server's roster events to the cache, and refetches the week's data at the reset. */
+export function useRosterUpdates() {
+    const cache = useApiCache();
+    const { weekStart } = useWeek();
+    const previousWeekStartRef = useRef(weekStart);
+
+    useLiveEvent('character', ({ region, locale, pendingCount, character }) => {
+        const applyEvent = (roster) => {
+            // The event can be older than a pin or a hide that the player has just made.
+            const { pinned, hidden } = roster.characters.find(({ id }) => id === character.id) ?? character;
+            return { ...updateCharacter(roster, character.id, { ...character, pinned, hidden }), pendingCount };
+        };
+        cache.update(CHARACTERS_PATH, applyEvent, { region, locale });
+    });
+    useLiveEvent('roster', () => cache.invalidate(CHARACTERS_PATH));
+
+    useEffect(() => {
+        if (weekStart > previousWeekStartRef.current) {
+            [CHARACTERS_PATH, '/affixes'].forEach(cache.invalidate);
+        }
+        previousWeekStartRef.current = weekStart;
+    }, [cache, weekStart]);
+}
+
+function useRosterRequest(path, getRoster) {
+    const api = useApi();
+    const cache = useApiCache();
+    const params = { region: useRegion(), locale: useDataLocale() };
+    return useMutation({
+        async mutationFn() {
+            const { data } = await api.post(path, undefined, { params });
+            cache.update(CHARACTERS_PATH, () => getRoster(data), params);
+            return data;
+        }
+    });
+}
+
+/** Returns the mutation that asks the server to refresh every row. */
+export function useRefreshCharacters() {
+    return useRosterRequest('/characters/refresh', (roster) => roster);
+}
+
+/** Returns the mutation that looks for new characters. It resolves to `{addedCount, roster}`. */
+export function useDiscoverCharacters() {
+    return useRosterRequest('/characters/discover', (result) => result.roster);
+}
+
+/**
+ * Returns the mutation that pins or hides a character. The roster changes at once, and changes back on failure.
+ *
+ * @param {{onError: (error: import('api/errors').ApiError) => void}} options
+ */
+export function useSetCharacterPreference({ onError }) {
+    const api = useApi();
+    const cache = useApiCache();
+    const setCachedValue = ({ characterId, name, value }) =>
+        cache.update(CHARACTERS_PATH, (roster) => updateCharacter(roster, characterId, { [name]: value }));
+
+    return useMutation({
+        /** @param {{characterId: string, name: 'pinned' | 'hidden', value: boolean}} preference */
+        mutationFn: ({ characterId, name, value }) =>
+            api.patch(`/characters/${encodeURIComponent(characterId)}/preferences`, { [name]: value }),
+        onMutate: setCachedValue,
+        // A poll that was in flight can have restored the old value.
+        onSuccess: (_response, preference) => setCachedValue(preference),
+        onError(error, preference) {
+            setCachedValue({ ...preference, value: !preference.value });
+            onError(error);
+        }
+    });
+}

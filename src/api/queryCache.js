@@ -1,0 +1,68 @@
+import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
+import { QueryClient } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
+import { DAY_MS, MINUTE_MS } from 'domain/time';
+
+/** The publisher's terms allow keeping its data for 30 days without a refresh. */
+const RETENTION_MS = 30 * DAY_MS;
+
+/** Change it when a response changes shape incompatibly. Entries with another version are discarded. */
+const CACHE_VERSION = '1';
+
+const KEY_PREFIX = 'query';
+const ACCOUNT_QUERIES = { queryKey: [{ scope: 'account' }] };
+
+/**
+ * Creates the query client, and its copy on the device with one storage key per query.
+ *
+ * @param {{getItem: Function, setItem: Function, removeItem: Function, getAllKeys: Function}} storage
+ */
+export function createQueryCache(storage) {
+    async function listEntries() {
+        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+        // An unreadable entry is listed as empty, which makes the persister remove it.
+        return Promise.all(keys.map(async (key) => [key, await storage.getItem(key).catch(() => '')]));
+    }
+
+    const persister = createQueryPersister({
+        storage: { ...storage, entries: listEntries },
+        prefix: KEY_PREFIX,
+        buster: CACHE_VERSION,
+        maxAge: RETENTION_MS
+    });
+
+    const queryClient = new QueryClient({
+        defaultOptions: {
+            // The API client does the retrying. "offlineFirst" lets the persister restore a query while offline.
+            queries: { retry: false, networkMode: 'offlineFirst', staleTime: MINUTE_MS, gcTime: Infinity },
+            mutations: { networkMode: 'always', gcTime: 0 }
+        }
+    });
+
+    // The persister writes only fetched data. This also writes the results of setQueryData.
+    queryClient.getQueryCache().subscribe(({ action, query }) => {
+        if (action?.type === 'success' && action.manual && query.options.persister) {
+            persister.persistQuery(query).catch(ignoreCacheFailure);
+        }
+    });
+
+    return {
+        queryClient,
+        persistQuery: persister.persisterFn,
+        removeExpiredQueries: () => persister.persisterGc().catch(ignoreCacheFailure),
+        async removeAccountQueries() {
+            queryClient.removeQueries(ACCOUNT_QUERIES);
+            await persister.removeQueries(ACCOUNT_QUERIES);
+        }
+    };
+}
+
+/** The server has the same data, so a failure costs only a later request. */
+function ignoreCacheFailure() {}
+
+export const QueryCacheContext = createContext(null);
+
+/** @returns {ReturnType<typeof createQueryCache>} */
+export function useQueryCache() {
+    return useContext(QueryCacheContext);
+}

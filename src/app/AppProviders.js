@@ -1,0 +1,72 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState, StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal, ThemeProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ApiClientContext, createApiClient } from 'api/client';
+import { createQueryCache, QueryCacheContext } from 'api/queryCache';
+import { ErrorBoundary } from 'app/ErrorBoundary';
+import { navigationTheme, paperTheme } from 'app/libraryThemes';
+import { colors } from 'assets/theme';
+import { loadDeviceState } from 'stores/deviceState';
+import { ServicesContext } from 'stores/services';
+import { ToastHost } from 'ui/components/ToastHost';
+
+/** Loads the device's state, then renders its children inside every context that a screen needs. */
+export function AppProviders({ services, children }) {
+    const [apiClient] = useState(() => createApiClient(services.apiUrl));
+    const [queryCache] = useState(() => createQueryCache(services.storage));
+    const [isLoaded, setIsLoaded] = useState(false);
+
+    useEffect(() => {
+        loadDeviceState(services).then(() => setIsLoaded(true));
+    }, [services]);
+
+    useEffect(() => services.network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [services]);
+
+    useEffect(() => {
+        const subscription = AppState.addEventListener('change', (state) => {
+            focusManager.setFocused(state === 'active');
+        });
+        return () => subscription.remove();
+    }, []);
+
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <StatusBar barStyle='light-content' />
+            {isLoaded && (
+                <ServicesContext value={services}>
+                    <ApiClientContext value={apiClient}>
+                        <QueryCacheContext value={queryCache}>
+                            <QueryClientProvider client={queryCache.queryClient}>
+                                <InterfaceProviders>{children}</InterfaceProviders>
+                            </QueryClientProvider>
+                        </QueryCacheContext>
+                    </ApiClientContext>
+                </ServicesContext>
+            )}
+        </GestureHandlerRootView>
+    );
+}
+
+/** The portal host is inside the navigation container, so a sheet can navigate. Toasts are above both. */
+function InterfaceProviders({ children }) {
+    return (
+        <SafeAreaProvider>
+            <ThemeProvider theme={paperTheme}>
+                <ErrorBoundary>
+                    <NavigationContainer theme={navigationTheme}>
+                        <Portal.Host>{children}</Portal.Host>
+                    </NavigationContainer>
+                </ErrorBoundary>
+                <ToastHost />
+            </ThemeProvider>
+        </SafeAreaProvider>
+    );
+}
+
+const styles = StyleSheet.create({
+    root: { flex: 1, backgroundColor: colors.background }
+});

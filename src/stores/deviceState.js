@@ -1,0 +1,15 @@
+import { getLocaleDefaults } from 'domain/locale';
+import { i18n } from 'stores/i18n';
+import { loadPersistedStores } from 'stores/persistence';
+import { loadSession } from 'stores/session';
+import { useSettingsStore } from 'stores/settings';
+
+/** Loads the stores and the session, and selects the interface language. The app and the background task call it. */
+export async function loadDeviceState({ storage, secureStorage, device }) {
+    const loadSettings = async () => {
+        await loadPersistedStores(storage);
+        useSettingsStore.setState((settings) => ({ ...getLocaleDefaults(device.getLocale()), ...settings }));
+        await i18n.changeLanguage(useSettingsStore.getState().uiLanguage);
+    };
+    await Promise.all([loadSettings(), loadSession(secureStorage)]);
+}

@@ -1,0 +1,45 @@
+import { AltArrowRightIcon } from '@solar-icons/react-native/linear/alt-arrow-right';
+import { StyleSheet, View } from 'react-native';
+import { colors } from 'assets/theme';
+import { CardRow } from 'ui/components/CardRow';
+import { Icon } from 'ui/primitives/Icon';
+import { Text } from 'ui/primitives/Text';
+
+/**
+ * A card row with an icon, a title and the current value. It shows an arrow when it can be pressed.
+ *
+ * @param {object} props Also accepts the props of CardRow.
+ * @param {import('react').ElementType} props.icon A Solar icon.
+ * @param {string} props.title
+ * @param {string} [props.description]
+ * @param {string} [props.value]
+ * @param {string} [props.color] Colours the icon and the title.
+ */
+export function SettingRow({ icon, title, description, value, color, ...rowProps }) {
+    return (
+        <CardRow label={[title, value, description].filter(Boolean).join(', ')} {...rowProps}>
+            <Icon icon={icon} color={color ?? colors.violet} />
+            <View style={styles.titles}>
+                <Text weight='medium' color={color}>
+                    {title}
+                </Text>
+                {Boolean(description) && (
+                    <Text variant='caption' color={colors.textSecondary}>
+                        {description}
+                    </Text>
+                )}
+            </View>
+            {Boolean(value) && (
+                <Text color={colors.textSecondary} numberOfLines={1} style={styles.value}>
+                    {value}
+                </Text>
+            )}
+            {rowProps.onPress && <Icon icon={AltArrowRightIcon} size={18} color={colors.textSecondary} />}
+        </CardRow>
+    );
+}
+
+const styles = StyleSheet.create({
+    titles: { flex: 1 },
+    value: { maxWidth: '45%' }
+});

@@ -1,0 +1,4 @@
+/** SEAM */
+export function HomeScreen() {
+    return null;
+}

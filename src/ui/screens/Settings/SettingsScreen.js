@@ -1,0 +1,4 @@
+/** SEAM */
+export function SettingsScreen() {
+    return null;
+}
