@@ -39,11 +39,11 @@ func (talents SpecTalents) FindApexTalent() *Talent {
 	return nil
 }
 
-// DescribeApexRanks fills in the text of the ranks of apex above the first. candidates are the talents that share
+// DescribeApexRanks fills in the text of the ranks of apex above the first. candidates are the other talents with
 // its name. The text stays empty unless the candidates of specID account for exactly those ranks.
 func DescribeApexRanks(apex *Talent, specID int, candidates []Details) {
 	tiers := slices.DeleteFunc(slices.Clone(candidates), func(candidate Details) bool {
-		return candidate.SpecID != specID || candidate.ID == apex.ID
+		return candidate.SpecID != specID
 	})
 	// The middle tier has two ranks and the last tier has one. Ids do not give the order.
 	slices.SortFunc(tiers, func(a, b Details) int { return cmp.Compare(len(b.Descriptions), len(a.Descriptions)) })
@@ -55,4 +55,16 @@ func DescribeApexRanks(apex *Talent, specID int, candidates []Details) {
 	if len(descriptions) == len(apex.Descriptions)-1 {
 		copy(apex.Descriptions[1:], descriptions)
 	}
+}
+
+// ListSameNameIDs returns the other ids in names that have the name of talentID, ascending.
+func ListSameNameIDs(names map[int]string, talentID int) []int {
+	var ids []int
+	for id, name := range names {
+		if id != talentID && name != "" && name == names[talentID] {
+			ids = append(ids, id)
+		}
+	}
+	slices.Sort(ids)
+	return ids
 }
