@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { onlineManager } from '@tanstack/react-query';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { useLiveConnection } from 'api/live';
 import { App } from 'app/App';
@@ -14,6 +14,9 @@ import { useSettingsStore } from 'stores/settings';
 import { useToastStore } from 'stores/toast';
 
 export { createProblem } from 'dev/testing/fakeServer';
+
+// Query results reach components from a timer, which is outside the test's own act scopes.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 export const TEST_SESSION = {
     region: 'eu',

@@ -4,7 +4,7 @@ import { loadPersistedStores } from 'stores/persistence';
 import { loadSession } from 'stores/session';
 import { useSettingsStore } from 'stores/settings';
 
-/** Loads the stores and the session, and selects the interface language. The app and the background task call it. */
+/** Loads the stores and the session, and selects the interface language. */
 export async function loadDeviceState({ storage, secureStorage, device }) {
     const loadSettings = async () => {
         await loadPersistedStores(storage);
@@ -12,4 +12,11 @@ export async function loadDeviceState({ storage, secureStorage, device }) {
         await i18n.changeLanguage(useSettingsStore.getState().uiLanguage);
     };
     await Promise.all([loadSettings(), loadSession(secureStorage)]);
+}
+
+/** Like loadDeviceState, but keeps the state of an app that is already running. For the background task. */
+export async function ensureDeviceState(services) {
+    if (useSettingsStore.getState().region === undefined) {
+        await loadDeviceState(services);
+    }
 }
