@@ -4,9 +4,17 @@ import { WebView } from 'react-native-webview';
 import { colors } from 'assets/theme';
 
 /**
+ * @typedef {object} SignInViewProps
+ * @property {string} authorizeUrl
+ * @property {(code: string) => void} onCode
+ * @property {() => void} onCancel
+ * @property {(errorCode?: string) => void} onError Receives the server's error code, when there is one.
+ */
+
+/**
  * Shows the publisher's sign-in page, and reports one outcome when our server redirects to /auth/complete.
  * It keeps no cookies and injects no script.
- * @param {{authorizeUrl: string, onCode: (code: string) => void, onCancel: () => void, onError: () => void}} props
+ * @param {SignInViewProps} props
  */
 export function SignInWebView({ authorizeUrl, onCode, onCancel, onError }) {
     const isFinishedRef = useRef(false);
@@ -28,8 +36,10 @@ export function SignInWebView({ authorizeUrl, onCode, onCancel, onError }) {
         const query = new URL(url).searchParams;
         if (query.has('code')) {
             finish(() => onCode(query.get('code')));
+        } else if (query.get('error') === 'access_denied') {
+            finish(onCancel);
         } else {
-            finish(query.get('error') === 'access_denied' ? onCancel : onError);
+            finish(() => onError(query.get('error')));
         }
         return false;
     }
