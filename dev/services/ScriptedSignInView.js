@@ -5,7 +5,7 @@ export const SIGN_IN_CODE = 'stand-in-code';
 
 /**
  * Stands in for the publisher's sign-in page in Jest, with one button for each outcome.
- * @param {{authorizeUrl: string, onCode: (code: string) => void, onCancel: () => void, onError: () => void}} props
+ * @param {import('services/SignInWebView').SignInViewProps} props
  */
 export function ScriptedSignInView({ authorizeUrl, onCode, onCancel, onError }) {
     return (
