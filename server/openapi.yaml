@@ -14,16 +14,219 @@ paths:
       summary: Reports that the process is running.
       security: []
       responses:
-        '204':
+        '200':
           description: The process is running.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
   /readyz:
     get:
       operationId: getReadiness
       summary: Reports whether the database answers.
       security: []
       responses:
-        '204':
+        '200':
           description: The server can take requests.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/start:
+    post:
+      operationId: startSignIn
+      summary: Returns the publisher's sign-in page and the verifier for /auth/exchange.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [region]
+              properties:
+                region:
+                  $ref: '#/components/schemas/Region'
+      responses:
+        '200':
+          description: The sign-in has started and lasts 30 minutes.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [authorizeUrl, verifier]
+                properties:
+                  authorizeUrl:
+                    type: string
+                  verifier:
+                    type: string
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/callback:
+    get:
+      operationId: receiveAuthorization
+      summary: Receives the publisher's redirect.
+      security: []
+      parameters:
+        - { name: state, in: query, required: true, schema: { type: string, maxLength: 200 } }
+        - { name: code, in: query, schema: { type: string, maxLength: 2000 } }
+        - { name: error, in: query, schema: { type: string, maxLength: 200 } }
+      responses:
+        '302':
+          description: >
+            Redirects to /auth/complete with code, or with error set to access_denied, scope_declined or
+            publisher_unavailable.
+          headers:
+            Location:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/complete:
+    get:
+      operationId: showSignInComplete
+      summary: The address that the app's sign-in sheet intercepts. It has no content of its own.
+      security: []
+      responses:
+        '204':
+          description: Nothing to show.
+  /auth/exchange:
+    post:
+      operationId: exchangeCode
+      summary: Redeems a code for a session. The code works once, for 5 minutes, and only with its verifier.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [code, region, verifier]
+              properties:
+                code:
+                  type: string
+                  maxLength: 200
+                region:
+                  $ref: '#/components/schemas/Region'
+                verifier:
+                  type: string
+                  maxLength: 200
+      responses:
+        '200':
+          description: The session, which lasts 30 days.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revokes the bearer token.
+      responses:
+        '204':
+          description: The token is revoked.
+        default:
+          $ref: '#/components/responses/Problem'
+  /account:
+    delete:
+      operationId: deleteAccount
+      summary: Deletes the account with its sessions, characters, alerts and devices.
+      responses:
+        '204':
+          description: The account is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+  /week:
+    get:
+      operationId: getWeek
+      summary: Returns the current vault week. Later resets follow at intervals of exactly seven days.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Region'
+      responses:
+        '200':
+          description: The publisher's current period, or the default schedule until the publisher has reported one.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Week'
+        default:
+          $ref: '#/components/responses/Problem'
+  /affixes:
+    get:
+      operationId: getAffixes
+      summary: Returns this week's keystone affixes.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Region'
+        - $ref: '#/components/parameters/Locale'
+      responses:
+        '200':
+          description: The affixes. During a publisher outage they can be last week's, which weekStart shows.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeeklyAffixes'
+        default:
+          $ref: '#/components/responses/Problem'
+  /classes:
+    get:
+      operationId: listClasses
+      summary: Returns the current game's classes and their specializations.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Region'
+        - $ref: '#/components/parameters/Locale'
+      responses:
+        '200':
+          description: The classes, by id.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [classes]
+                properties:
+                  classes:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/PlayableClass'
+        default:
+          $ref: '#/components/responses/Problem'
+  /media/{kind}/{id}:
+    get:
+      operationId: getMedia
+      summary: Returns an icon or a portrait.
+      security: []
+      parameters:
+        - name: kind
+          in: path
+          required: true
+          schema:
+            type: string
+            enum: [item, forever-item, spell, forever-spell, affix, class, spec, portrait]
+            x-go-type: media.Kind
+            x-go-type-import:
+              path: ninefold/server/internal/media
+        - { name: id, in: path, required: true, schema: { type: string, minLength: 1, maxLength: 200 } }
+        - $ref: '#/components/parameters/Region'
+      responses:
+        '200':
+          description: A JPEG or PNG picture.
+          headers:
+            Cache-Control:
+              required: true
+              schema:
+                type: string
+          content:
+            image/*:
+              schema:
+                type: string
+                format: binary
         default:
           $ref: '#/components/responses/Problem'
   /characters:
@@ -209,6 +412,12 @@ components:
           schema:
             $ref: '#/components/schemas/Problem'
   schemas:
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status:
+          type: string
     Problem:
       type: object
       required: [status, code, detail]
@@ -239,6 +448,85 @@ components:
       x-go-type: game.Line
       x-go-type-import:
         path: ninefold/server/internal/game
+    Session:
+      type: object
+      required: [region, accessToken, expiresAt, accountId, battletag]
+      properties:
+        region:
+          $ref: '#/components/schemas/Region'
+        accessToken:
+          type: string
+        expiresAt:
+          type: integer
+          format: int64
+        accountId:
+          type: string
+        battletag:
+          type: string
+    Week:
+      type: object
+      required: [weekStart, nextResetAt]
+      properties:
+        weekStart:
+          type: integer
+          format: int64
+        nextResetAt:
+          type: integer
+          format: int64
+    WeeklyAffixes:
+      type: object
+      required: [weekStart, fetchedAt, affixes]
+      properties:
+        weekStart:
+          type: integer
+          format: int64
+        fetchedAt:
+          type: integer
+          format: int64
+        affixes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Affix'
+    Affix:
+      type: object
+      x-go-type: gamedata.Affix
+      x-go-type-import:
+        path: ninefold/server/internal/gamedata
+      required: [id, name, description, startingLevel, maxLevel]
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        description:
+          type: string
+        startingLevel:
+          type: integer
+        maxLevel:
+          type: integer
+          nullable: true
+          description: The highest key level with this affix, or null when it has no upper limit.
+    PlayableClass:
+      type: object
+      x-go-type: gamedata.Class
+      x-go-type-import:
+        path: ninefold/server/internal/gamedata
+      required: [id, name, specs]
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        specs:
+          type: array
+          items:
+            type: object
+            required: [id, name]
+            properties:
+              id:
+                type: integer
+              name:
+                type: string
     CharacterList:
       type: object
       required: [characters, pendingCount, maxLevel, updatedAt, failure, otherRegions]

@@ -14,16 +14,24 @@ paths:
       summary: Reports that the process is running.
       security: []
       responses:
-        '204':
+        '200':
           description: The process is running.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
   /readyz:
     get:
       operationId: getReadiness
       summary: Reports whether the database answers.
       security: []
       responses:
-        '204':
+        '200':
           description: The server can take requests.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
         default:
           $ref: '#/components/responses/Problem'
 components:
@@ -66,6 +74,12 @@ components:
           schema:
             $ref: '#/components/schemas/Problem'
 schemas:
+  Health:
+    type: object
+    required: [status]
+    properties:
+      status:
+        type: string
   Problem:
     type: object
     required: [status, code, detail]

@@ -17,6 +17,7 @@ const (
 	TooLarge
 	RateLimited
 	Unavailable
+	Internal
 )
 
 // Error is a failure with a stable code. Its detail is sent to the client, so it never contains a secret.

@@ -40,5 +40,8 @@ func Load(path string) (*Data, error) {
 	if data.MaxLevel <= 0 {
 		return nil, fmt.Errorf("season file %q: maxLevel must be positive, got %d", path, data.MaxLevel)
 	}
+	if err := data.Vault.Validate(); err != nil {
+		return nil, fmt.Errorf("season file %q: %w", path, err)
+	}
 	return &data, nil
 }

@@ -1,0 +1,30 @@
+package main
+
+import (
+	"context"
+	"errors"
+
+	"ninefold/server/dev/standin"
+	"ninefold/server/internal/application"
+)
+
+// registerServerControls adds the control routes that act on our server instead of the stand-in.
+func registerServerControls(ctx context.Context, publisher *standin.Server, app *application.Application) {
+	standin.HandleControl(publisher, "/jobs", func(input struct{ Name string }) (any, error) {
+		return nil, app.Scheduler.RunJob(ctx, input.Name)
+	})
+	standin.HandleControl(publisher, "/idle", func(struct{}) (any, error) {
+		app.Tasks.WaitUntilIdle()
+		return nil, nil
+	})
+	standin.HandleControl(publisher, "/sessions/expire", func(struct{}) (any, error) {
+		_, err := app.Pool.Exec(ctx, `UPDATE sessions SET expires_at = $1`, app.Now())
+		return nil, err
+	})
+}
+
+// seedDatabase stores the history that a server would have gathered over weeks.
+func seedDatabase(ctx context.Context, publisher *standin.Server, app *application.Application) error {
+	return errors.Join(
+		seedTokenHistory(ctx, publisher, app), seedAuctionHistory(ctx, publisher, app), seedVaultHistory(ctx, publisher, app))
+}

@@ -1,0 +1,6 @@
+package standin
+
+// auctionState is a SEAM.
+type auctionState struct{}
+
+func (s *Server) registerAuctionRoutes() {}

@@ -1,0 +1,6 @@
+package standin
+
+// characterState is a SEAM.
+type characterState struct{}
+
+func (s *Server) registerCharacterRoutes() {}

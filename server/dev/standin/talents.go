@@ -1,0 +1,6 @@
+package standin
+
+// talentState is a SEAM.
+type talentState struct{}
+
+func (s *Server) registerTalentRoutes() {}

@@ -1,0 +1,6 @@
+package standin
+
+// tokenState is a SEAM.
+type tokenState struct{}
+
+func (s *Server) registerTokenRoutes() {}

@@ -1,0 +1,6 @@
+package standin
+
+// vaultState is a SEAM.
+type vaultState struct{}
+
+func (s *Server) registerVaultRoutes() {}

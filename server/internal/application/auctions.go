@@ -1,0 +1,8 @@
+package application
+
+// auctionFeature is a SEAM.
+type auctionFeature struct{}
+
+func (a *Application) wireAuctionFeature() error {
+	return nil
+}

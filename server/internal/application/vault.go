@@ -1,0 +1,8 @@
+package application
+
+// vaultFeature is a SEAM.
+type vaultFeature struct{}
+
+func (a *Application) wireVaultFeature() error {
+	return nil
+}

@@ -1,0 +1,183 @@
+// Package cache keeps public game data in the database. A read answers from it at once and refreshes behind.
+package cache
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"time"
+
+	"ninefold/server/internal/background"
+	"ninefold/server/internal/game"
+	"ninefold/server/internal/metrics"
+)
+
+const (
+	// staticMaxAge refreshes static data well inside game.Retention even when the game build does not change.
+	staticMaxAge = 7 * 24 * time.Hour
+	// notFoundMaxAge is how long a 404 is remembered.
+	notFoundMaxAge = time.Hour
+	// refreshRetryInterval separates refresh attempts for one entry, across all instances.
+	refreshRetryInterval = 30 * time.Second
+)
+
+// Key identifies an entry.
+type Key struct {
+	// Name is unique to the kind of value and its id, such as "affix/10". Add a version when the value's type changes.
+	Name   string
+	Region game.Region
+	// Locale is empty for a value without text.
+	Locale game.Locale
+}
+
+// Policy says when an entry is stale.
+type Policy struct {
+	maxAge time.Duration
+	// buildLine is the game line whose build the entry belongs to, or empty for dynamic data.
+	buildLine game.Line
+}
+
+// Dynamic is the policy of data that is stale after maxAge.
+func Dynamic(maxAge time.Duration) Policy {
+	return Policy{maxAge: maxAge}
+}
+
+// Static is the policy of data that is stale when the game build of line changes.
+func Static(line game.Line) Policy {
+	return Policy{maxAge: staticMaxAge, buildLine: line}
+}
+
+// Entry is a cached value and the time when the publisher returned it.
+type Entry[T any] struct {
+	Value     T
+	FetchedAt time.Time
+}
+
+// Record is an entry as stored. A nil Value records a 404.
+type Record struct {
+	Value     []byte
+	Build     string
+	FetchedAt time.Time
+}
+
+// Store persists records.
+type Store interface {
+	// FindRecord returns the record of key, or nil, and the current build of buildLine, or "".
+	FindRecord(ctx context.Context, key Key, buildLine game.Line) (record *Record, currentBuild string, err error)
+	SaveRecord(ctx context.Context, key Key, record Record) error
+	// ClaimRefresh succeeds for one caller, and again only from nextAttempt on.
+	ClaimRefresh(ctx context.Context, key Key, now, nextAttempt time.Time) (isClaimed bool, err error)
+}
+
+// Cache is the shared state of Load and Find.
+type Cache struct {
+	store   Store
+	tasks   *background.Group
+	metrics *metrics.Metrics
+	now     func() time.Time
+}
+
+// New returns a Cache.
+func New(store Store, tasks *background.Group, metrics *metrics.Metrics, now func() time.Time) *Cache {
+	return &Cache{store: store, tasks: tasks, metrics: metrics, now: now}
+}
+
+// Load returns the entry of key. A stale entry is returned as it is while fetch replaces it in the background; a
+// failed fetch leaves it in place. Only a missing entry waits for fetch, which concurrent callers share.
+// game.ErrNotFound from fetch is cached too.
+func Load[T any](
+	ctx context.Context, c *Cache, key Key, policy Policy, fetch func(context.Context) (T, error),
+) (Entry[T], error) {
+	fetchValue := func(ctx context.Context) (any, error) { return fetch(ctx) }
+	record, err := c.loadRecord(ctx, key, policy, fetchValue)
+	if err != nil {
+		return Entry[T]{}, fmt.Errorf("load %s: %w", key.Name, err)
+	}
+	return decodeRecord[T](record)
+}
+
+// Find returns the stored entry of key, however stale, without fetching. It returns game.ErrNotFound for none.
+func Find[T any](ctx context.Context, c *Cache, key Key) (Entry[T], error) {
+	record, _, err := c.findRetainedRecord(ctx, key, Policy{})
+	if err != nil {
+		return Entry[T]{}, err
+	}
+	return decodeRecord[T](record)
+}
+
+type fetchFunc func(context.Context) (any, error)
+
+func (c *Cache) loadRecord(ctx context.Context, key Key, policy Policy, fetch fetchFunc) (*Record, error) {
+	record, build, err := c.findRetainedRecord(ctx, key, policy)
+	switch {
+	case err != nil:
+		return nil, err
+	case record == nil:
+		c.metrics.CacheReads.WithLabelValues("miss").Inc()
+		return background.Share(ctx, c.tasks, fmt.Sprint("cache ", key), func(ctx context.Context) (*Record, error) {
+			// Another caller can have stored the record since the read above.
+			if record, _, err := c.findRetainedRecord(ctx, key, policy); record != nil || err != nil {
+				return record, err
+			}
+			return c.fetchRecord(ctx, key, build, fetch)
+		})
+	case c.isStale(record, policy, build):
+		c.metrics.CacheReads.WithLabelValues("stale").Inc()
+		c.tasks.Go(ctx, "refresh "+key.Name, func(ctx context.Context) error {
+			return c.refreshRecord(ctx, key, build, fetch)
+		})
+	default:
+		c.metrics.CacheReads.WithLabelValues("hit").Inc()
+	}
+	return record, nil
+}
+
+func (c *Cache) findRetainedRecord(ctx context.Context, key Key, policy Policy) (*Record, string, error) {
+	record, build, err := c.store.FindRecord(ctx, key, policy.buildLine)
+	if record != nil && c.now().Sub(record.FetchedAt) >= game.Retention {
+		record = nil
+	}
+	return record, build, err
+}
+
+func (c *Cache) isStale(record *Record, policy Policy, currentBuild string) bool {
+	maxAge := policy.maxAge
+	if record.Value == nil {
+		maxAge = min(maxAge, notFoundMaxAge)
+	}
+	return record.Build != currentBuild || c.now().Sub(record.FetchedAt) >= maxAge
+}
+
+func (c *Cache) refreshRecord(ctx context.Context, key Key, build string, fetch fetchFunc) error {
+	now := c.now()
+	isClaimed, err := c.store.ClaimRefresh(ctx, key, now, now.Add(refreshRetryInterval))
+	if !isClaimed {
+		return err
+	}
+	_, err = c.fetchRecord(ctx, key, build, fetch)
+	return err
+}
+
+func (c *Cache) fetchRecord(ctx context.Context, key Key, build string, fetch fetchFunc) (*Record, error) {
+	value, err := fetch(ctx)
+	if err != nil && !errors.Is(err, game.ErrNotFound) {
+		return nil, err
+	}
+	record := Record{Build: build, FetchedAt: c.now()}
+	if err == nil {
+		if record.Value, err = json.Marshal(value); err != nil {
+			return nil, err
+		}
+	}
+	return &record, c.store.SaveRecord(ctx, key, record)
+}
+
+func decodeRecord[T any](record *Record) (Entry[T], error) {
+	if record == nil || record.Value == nil {
+		return Entry[T]{}, game.ErrNotFound
+	}
+	entry := Entry[T]{FetchedAt: record.FetchedAt}
+	err := json.Unmarshal(record.Value, &entry.Value)
+	return entry, err
+}

@@ -1,0 +1,4 @@
+package config
+
+// Mail is a SEAM.
+type Mail struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// AuctionHandler is a SEAM.
+type AuctionHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// CharacterDetailHandler is a SEAM.
+type CharacterDetailHandler struct{}

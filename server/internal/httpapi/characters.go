@@ -1,0 +1,4 @@
+package httpapi
+
+// CharacterHandler is a SEAM.
+type CharacterHandler struct{}

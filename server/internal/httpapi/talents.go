@@ -1,0 +1,4 @@
+package httpapi
+
+// TalentHandler is a SEAM.
+type TalentHandler struct{}

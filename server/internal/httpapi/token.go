@@ -1,0 +1,4 @@
+package httpapi
+
+// TokenHandler is a SEAM.
+type TokenHandler struct{}

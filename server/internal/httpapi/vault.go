@@ -1,0 +1,4 @@
+package httpapi
+
+// VaultHandler is a SEAM.
+type VaultHandler struct{}
