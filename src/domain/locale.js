@@ -21,6 +21,19 @@ const REGIONAL_DATA_LOCALES = { eu: { en: 'en_GB' }, tw: { zh: 'zh_TW' } };
 
 export const DATA_LANGUAGES = Object.keys(DATA_LOCALES);
 
+/** Each language's name for itself, which is the same in every interface language. */
+export const LANGUAGE_AUTONYMS = {
+    en: 'English',
+    de: 'Deutsch',
+    fr: 'Français',
+    es: 'Español',
+    it: 'Italiano',
+    pt: 'Português',
+    ru: 'Русский',
+    ko: '한국어',
+    zh: '中文'
+};
+
 /** The countries that play outside the US region. Europe's realms also serve the Middle East and Africa. */
 const COUNTRIES_BY_REGION = {
     kr: 'KR',

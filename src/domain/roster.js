@@ -39,12 +39,13 @@ export function sortCharacters(characters, sortOrder) {
 }
 
 /**
- * Splits a roster into Home's groups. `lowLevel` is filled only on a long, unfiltered roster that also has
+ * Splits a roster's visible characters into Home's groups.
+ * `lowLevel` is filled only on a long, unfiltered roster that also has
  * characters at `maxLevel`; otherwise those characters stay in `current`.
  *
  * @param {{characters: Character[], maxLevel: number}} roster
  * @param {{sortOrder: keyof typeof COMPARATORS, filterText: string}} options
- * @returns {Record<'current' | 'lowLevel' | 'forever' | 'hidden', Character[]>}
+ * @returns {Record<'current' | 'lowLevel' | 'forever', Character[]>}
  */
 export function groupRoster({ characters, maxLevel }, { sortOrder, filterText }) {
     const visibleCharacters = characters.filter((character) => !character.hidden);
@@ -54,17 +55,14 @@ export function groupRoster({ characters, maxLevel }, { sortOrder, filterText })
         visibleCharacters.some((character) => character.line === 'retail' && character.level >= maxLevel);
 
     const getGroupName = (character) => {
-        if (character.hidden) {
-            return 'hidden';
-        }
         if (character.line === 'forever') {
             return 'forever';
         }
         return collapsesLowLevels && character.level < maxLevel && !character.pinned ? 'lowLevel' : 'current';
     };
 
-    const groups = { current: [], lowLevel: [], forever: [], hidden: [] };
-    const matches = characters.filter((character) => matchesSearch(character.name, filterText));
+    const groups = { current: [], lowLevel: [], forever: [] };
+    const matches = visibleCharacters.filter((character) => matchesSearch(character.name, filterText));
     sortCharacters(matches, sortOrder).forEach((character) => groups[getGroupName(character)].push(character));
     return groups;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DATA_LANGUAGES, getDataLocale, REGIONS, UI_LANGUAGES } from 'domain/locale';
 import { SORT_ORDERS } from 'domain/roster';
+import { i18n } from 'stores/i18n';
 import { createPersistedStore } from 'stores/persistence';
 
 /** loadDeviceState fills in the region and the two languages from the device locale until the player picks them. */
@@ -16,6 +17,12 @@ export const useSettingsStore = createPersistedStore({
     },
     defaults: { isGuest: false, rosterSortOrder: 'itemLevel' }
 });
+
+/** Switches the interface language and keeps the choice. */
+export function setUiLanguage(uiLanguage) {
+    useSettingsStore.save({ uiLanguage });
+    i18n.changeLanguage(uiLanguage);
+}
 
 /** @returns {import('domain/locale').Region} */
 export function useRegion() {

@@ -1,5 +1,5 @@
 import { AltArrowRightIcon } from '@solar-icons/react-native/linear/alt-arrow-right';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from 'assets/theme';
 import { CardRow } from 'ui/components/CardRow';
 import { Icon } from 'ui/primitives/Icon';
@@ -14,10 +14,15 @@ import { Text } from 'ui/primitives/Text';
  * @param {string} [props.description]
  * @param {string} [props.value]
  * @param {string} [props.color] Colours the icon and the title.
+ * @param {boolean} [props.loading] Shows a spinner and ignores presses.
  */
-export function SettingRow({ icon, title, description, value, color, ...rowProps }) {
+export function SettingRow({ icon, title, description, value, color, loading, disabled, ...rowProps }) {
     return (
-        <CardRow label={[title, value, description].filter(Boolean).join(', ')} {...rowProps}>
+        <CardRow
+            label={[title, value, description].filter(Boolean).join(', ')}
+            disabled={disabled || loading}
+            {...rowProps}
+        >
             <Icon icon={icon} color={color ?? colors.violet} />
             <View style={styles.titles}>
                 <Text weight='medium' color={color}>
@@ -34,7 +39,8 @@ export function SettingRow({ icon, title, description, value, color, ...rowProps
                     {value}
                 </Text>
             )}
-            {rowProps.onPress && <Icon icon={AltArrowRightIcon} size={18} color={colors.textSecondary} />}
+            {loading && <ActivityIndicator color={colors.accent} />}
+            {rowProps.onPress && !loading && <Icon icon={AltArrowRightIcon} size={18} color={colors.textSecondary} />}
         </CardRow>
     );
 }

@@ -10,7 +10,12 @@ import { useTranslation } from 'react-i18next';
 export function useErrorMessage() {
     const { t } = useTranslation();
     return useCallback(
-        (error, area = 'common') => t([`${area}.errors.${error.code}`, `common.errors.${error.kind ?? 'rejected'}`]),
+        (error, area = 'common') =>
+            t([
+                `${area}.errors.${error.code}`,
+                `common.errors.${error.code}`,
+                `common.errors.${error.kind ?? 'rejected'}`
+            ]),
         [t]
     );
 }

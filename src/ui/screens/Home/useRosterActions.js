@@ -1,0 +1,60 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDiscoverCharacters, useRefreshCharacters, useSetCharacterPreference } from 'api/characters';
+import { useApiCache } from 'api/queries';
+import { openSignIn, useSession } from 'stores/session';
+import { showToast } from 'stores/toast';
+import { useErrorMessage } from 'ui/hooks/useErrorMessage';
+
+/** Returns what the player can do to the roster. Each action reports its result in a toast. */
+export function useRosterActions() {
+    const { t } = useTranslation();
+    const session = useSession();
+    const cache = useApiCache();
+    const getErrorMessage = useErrorMessage();
+    const showError = (error) => showToast(getErrorMessage(error, 'home'));
+
+    const refreshMutation = useRefreshCharacters();
+    const discoverMutation = useDiscoverCharacters();
+    const { mutate: setPreference } = useSetCharacterPreference({ onError: showError });
+
+    function refresh() {
+        ['/week', '/affixes'].forEach(cache.invalidate);
+        if (session) {
+            refreshMutation.mutate(undefined, { onError: showError });
+        }
+    }
+
+    function discover() {
+        discoverMutation.mutate(undefined, {
+            onSuccess: ({ addedCount: count }) =>
+                showToast(count > 0 ? t('home.discover.found', { count }) : t('home.discover.none')),
+            onError(error) {
+                const needsSignIn = error.code === 'publisher_sign_in_required';
+                const signInAction = { actionLabel: t('common.signIn'), onAction: openSignIn };
+                showToast(getErrorMessage(error, 'home'), needsSignIn ? signInAction : undefined);
+            }
+        });
+    }
+
+    const toggleHidden = useCallback(
+        ({ id, name, hidden }) => {
+            const setHidden = (value) => setPreference({ characterId: id, name: 'hidden', value });
+            setHidden(!hidden);
+            if (!hidden) {
+                const undoAction = { actionLabel: t('common.undo'), onAction: () => setHidden(false) };
+                showToast(t('home.actions.hiddenToast', { name }), undoAction);
+            }
+        },
+        [setPreference, t]
+    );
+
+    return {
+        refresh,
+        isRefreshing: refreshMutation.isPending,
+        discover,
+        isDiscovering: discoverMutation.isPending,
+        togglePinned: ({ id, pinned }) => setPreference({ characterId: id, name: 'pinned', value: !pinned }),
+        toggleHidden
+    };
+}
