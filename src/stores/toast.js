@@ -8,10 +8,13 @@ let nextToastId = 1;
  * Shows a message for a few seconds, replacing the previous one.
  *
  * @param {string} message Translated text.
- * @param {{actionLabel?: string, onAction?: () => void}} [action]
+ * @param {object} [options]
+ * @param {string} [options.actionLabel]
+ * @param {() => void} [options.onAction]
+ * @param {number} [options.clearance] Lifts the toast by this many dp, to clear controls above the tab bar.
  */
-export function showToast(message, action) {
-    useToastStore.setState({ toast: { id: nextToastId++, message, ...action } });
+export function showToast(message, options) {
+    useToastStore.setState({ toast: { id: nextToastId++, message, ...options } });
 }
 
 /** Hides the toast `id`, unless another one has replaced it. */

@@ -23,7 +23,7 @@ export function ToastHost() {
             duration={toast.onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}
             onDismiss={() => dismissToast(toast.id)}
             action={toast.onAction && { label: toast.actionLabel, onPress: toast.onAction }}
-            wrapperStyle={{ paddingBottom: insets.bottom + TAB_BAR_CLEARANCE }}
+            wrapperStyle={{ paddingBottom: insets.bottom + TAB_BAR_CLEARANCE + (toast.clearance ?? 0) }}
             style={styles.toast}
         >
             <Text role='alert'>{toast.message}</Text>

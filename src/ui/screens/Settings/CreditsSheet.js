@@ -1,6 +1,6 @@
 import { DatabaseIcon } from '@solar-icons/react-native/linear/database';
 import { MagicWand3Icon } from '@solar-icons/react-native/linear/magic-wand-3';
-import { TextIcon } from '@solar-icons/react-native/linear/text';
+import { TextSquareIcon } from '@solar-icons/react-native/linear/text-square';
 import { WidgetIcon } from '@solar-icons/react-native/linear/widget';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
@@ -15,7 +15,7 @@ const CREDITS = [
     { key: 'data', icon: DatabaseIcon, url: 'https://develop.battle.net' },
     { key: 'glyphs', icon: MagicWand3Icon, url: 'https://game-icons.net/about.html' },
     { key: 'icons', icon: WidgetIcon, url: 'https://www.figma.com/community/file/1166831539721848736' },
-    { key: 'font', icon: TextIcon, url: 'https://fonts.google.com/specimen/Hind+Vadodara' }
+    { key: 'font', icon: TextSquareIcon, url: 'https://fonts.google.com/specimen/Hind+Vadodara' }
 ];
 
 /** The source of the game data, and the authors and licences of the icons and the font. */
