@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { BUNDLE_PATH, PROJECT_DIRECTORY, SERVER_BINARY_PATH } from './paths';
+import { BUNDLE_PATH, PROJECT_DIRECTORY, SERVER_BINARY_PATH, SERVER_DIRECTORY } from './paths';
 
 const runCommand = (command, args) => promisify(execFile)(command, args, { cwd: PROJECT_DIRECTORY });
 
@@ -19,6 +19,6 @@ export default async function buildPreviewAndServer() {
             '--minify=false',
             `--out=${BUNDLE_PATH}`
         ]),
-        runCommand('go', ['-C', 'server', 'build', '-o', SERVER_BINARY_PATH, './dev'])
+        runCommand('go', ['-C', SERVER_DIRECTORY, 'build', '-o', SERVER_BINARY_PATH, './dev'])
     ]);
 }

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { SERVER_BINARY_PATH } from './paths';
+import { SERVER_BINARY_PATH, SERVER_DIRECTORY } from './paths';
 
 const FLAGS = ['-listen=127.0.0.1:0', '-publisher-listen=127.0.0.1:0', '-temporary-database'];
 
@@ -10,7 +10,7 @@ const FLAGS = ['-listen=127.0.0.1:0', '-publisher-listen=127.0.0.1:0', '-tempora
  * @returns {Promise<{apiUrl: string, publisherUrl: string, getLog: () => string, stop: () => Promise<void>}>}
  */
 export async function startServer() {
-    const child = spawn(SERVER_BINARY_PATH, FLAGS);
+    const child = spawn(SERVER_BINARY_PATH, FLAGS, { cwd: SERVER_DIRECTORY });
     let log = '';
     child.stderr.setEncoding('utf8').on('data', (text) => (log += text));
     const closed = once(child, 'close');
