@@ -18,9 +18,7 @@ export const buildNameSchema = z
     .min(1, 'talents.name.required')
     .refine((name) => [...name].length <= MAX_BUILD_NAME_LENGTH, 'talents.name.tooLong');
 
-export const buildNodeSchema = z.object({ nodeId: z.int(), rank: z.int().positive(), talentId: z.int().optional() });
-
-export const buildSourceSchema = z.enum(['manual', 'loaded']);
+const buildNodeSchema = z.object({ nodeId: z.int(), rank: z.int().positive(), talentId: z.int().optional() });
 
 export const talentBuildSchema = z.object({
     id: z.string(),
@@ -29,7 +27,7 @@ export const talentBuildSchema = z.object({
     specId: z.int(),
     heroTreeId: z.int().nullable(),
     nodes: z.array(buildNodeSchema),
-    source: buildSourceSchema,
+    source: z.enum(['manual', 'loaded']),
     createdAt: z.number(),
     updatedAt: z.number()
 });
@@ -106,4 +104,15 @@ export function reconcileBuild(talents, content) {
         selections[nodeId] = { rank: Math.min(rank, node.maxRank), ...(node.kind === 'choice' && { talentId }) };
     }
     return { heroTreeId: findHeroTree(talents, content.heroTreeId)?.id ?? null, selections, droppedCount };
+}
+
+/**
+ * Returns the spec with specId and its class, or undefined.
+ * @param {import('api/schema').components['schemas']['PlayableClass'][]} classes
+ * @param {number} [specId]
+ */
+export function findSpec(classes, specId) {
+    return classes
+        .flatMap((playableClass) => playableClass.specs.map((spec) => ({ playableClass, spec })))
+        .find(({ spec }) => spec.id === specId);
 }

@@ -1,14 +1,13 @@
+import { matchesSearch } from 'domain/search';
+
 /**
  * @typedef {import('./rules').TalentTree} TalentTree
  * @typedef {{ tree: TalentTree, node: import('./rules').TalentNode, talent: import('./rules').Talent }} TalentMatch
  */
 
-/** Lowers case, and removes Latin accents and apostrophes, which phone keyboards type in several forms. */
-function foldText(text) {
-    return text
-        .normalize('NFD')
-        .replace(/[\u0300-\u036f]|['’]/g, '')
-        .toLowerCase();
+/** Phone keyboards and the game's languages type the apostrophe in different forms. */
+function removeApostrophes(text) {
+    return text.replace(/['’]/g, '');
 }
 
 /**
@@ -18,14 +17,11 @@ function foldText(text) {
  * @returns {TalentMatch[]}
  */
 export function searchTalents(trees, query) {
-    const words = foldText(query).split(/\s+/).filter(Boolean);
+    const words = removeApostrophes(query).split(/\s+/).filter(Boolean);
     if (words.length === 0) {
         return [];
     }
-    const containsWords = (text) => {
-        const foldedText = foldText(text);
-        return words.every((word) => foldedText.includes(word));
-    };
+    const containsWords = (text) => words.every((word) => matchesSearch(removeApostrophes(text), word));
     const matches = trees
         .flatMap((tree) => tree.nodes.flatMap((node) => node.talents.map((talent) => ({ tree, node, talent }))))
         .filter(({ talent }) => containsWords([talent.name, ...talent.descriptions].join(' ')));
