@@ -1,0 +1,40 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useApiQuery, useApiQueryOptions } from 'api/queries';
+import { HOUR_MS } from 'domain/time';
+
+const TALENTS_STALE_TIME_MS = HOUR_MS;
+
+function describeTalentsQuery(specId) {
+    return { path: `/talents/${specId}`, isPublic: true, staleTime: TALENTS_STALE_TIME_MS };
+}
+
+/**
+ * Reads the trees of a specialization. They stay on the device, so a spec that was opened once opens offline.
+ * @param {number} specId
+ */
+export function useSpecTalents(specId) {
+    return useApiQuery(describeTalentsQuery(specId));
+}
+
+/**
+ * Returns a function that resolves to the trees of a specialization, from the cache of useSpecTalents if possible.
+ * @returns {(specId: number) => Promise<import('domain/talents/build').SpecTalents>}
+ */
+export function useFetchSpecTalents() {
+    const queryClient = useQueryClient();
+    const createQueryOptions = useApiQueryOptions();
+    return (specId) => queryClient.ensureQueryData(createQueryOptions(describeTalentsQuery(specId)));
+}
+
+/**
+ * Reads a character's active loadout. It is not cached, because the calculator opens the first result.
+ * @param {string} characterId
+ */
+export function useCharacterLoadout(characterId) {
+    return useApiQuery({
+        path: `/characters/${encodeURIComponent(characterId)}/loadout`,
+        isLocalized: false,
+        persist: false,
+        gcTime: 0
+    });
+}

@@ -1,0 +1,91 @@
+import { AltArrowDownIcon } from '@solar-icons/react-native/linear/alt-arrow-down';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSpecTalents } from 'api/talents';
+import { colors, spacing } from 'assets/theme';
+import { findHeroTree } from 'domain/talents/build';
+import { useBuildsStore } from 'stores/builds';
+import { ScreenScrollView } from 'ui/components/ScreenScrollView';
+import { Icon } from 'ui/primitives/Icon';
+import { Text } from 'ui/primitives/Text';
+import { Touchable } from 'ui/primitives/Touchable';
+import { QueryPlaceholder } from 'ui/widgets/QueryView';
+import { SpecIcon } from 'ui/widgets/SpecIcon';
+import { Calculator } from './Calculator';
+import { CalculatorSkeleton } from './CalculatorSkeleton';
+
+/**
+ * The open build: its header, and the calculator once the trees have loaded.
+ * @param {object} props
+ * @param {import('stores/talentDraft').TalentDraft} props.draft
+ * @param {import('react').ReactNode} props.headerActions
+ * @param {() => void} props.onChangeSpec
+ */
+export function DraftView({ draft, headerActions, onChangeSpec }) {
+    const { t } = useTranslation();
+    const query = useSpecTalents(draft.specId);
+    const talents = query.data;
+    const savedBuild = useBuildsStore((builds) => builds[draft.buildId]);
+
+    const title = talents ? t('talents.specName', talents) : t('talents.title');
+    const heroTreeName = talents && findHeroTree(talents, draft.heroTreeId)?.name;
+    const subtitle = [heroTreeName, describeDraft(t, draft, savedBuild)].filter(Boolean).join(' · ');
+
+    return (
+        <>
+            <View style={styles.header}>
+                <Touchable
+                    label={t('talents.header.change', { title, subtitle })}
+                    onPress={onChangeSpec}
+                    style={styles.spec}
+                >
+                    <SpecIcon classId={talents?.classId} specId={draft.specId} />
+                    <View style={styles.titles}>
+                        <View style={styles.titleRow}>
+                            <Text variant='heading' numberOfLines={2} style={styles.title}>
+                                {title}
+                            </Text>
+                            <Icon icon={AltArrowDownIcon} size={16} color={colors.textSecondary} />
+                        </View>
+                        <Text variant='caption' color={colors.textSecondary} numberOfLines={1} ellipsizeMode='middle'>
+                            {subtitle}
+                        </Text>
+                    </View>
+                </Touchable>
+                {headerActions}
+            </View>
+            {talents ? (
+                <Calculator query={query} draft={draft} savedBuild={savedBuild} />
+            ) : (
+                <ScreenScrollView>
+                    <QueryPlaceholder query={query} skeleton={<CalculatorSkeleton />} errorArea='talents' />
+                </ScreenScrollView>
+            )}
+        </>
+    );
+}
+
+function describeDraft(t, draft, savedBuild) {
+    if (savedBuild) {
+        return draft.isEdited ? t('talents.header.edited', { name: savedBuild.name }) : savedBuild.name;
+    }
+    if (draft.isEdited) {
+        return t('talents.header.unsaved');
+    }
+    return t(draft.source === 'loaded' ? 'talents.header.loaded' : 'talents.header.new');
+}
+
+const styles = StyleSheet.create({
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.screen,
+        paddingTop: spacing.md,
+        paddingBottom: spacing.sm
+    },
+    spec: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+    titles: { flex: 1 },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    title: { flexShrink: 1, lineHeight: 20 }
+});
