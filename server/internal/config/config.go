@@ -62,7 +62,7 @@ type EncryptionKey [32]byte
 func (k *EncryptionKey) UnmarshalText(text []byte) error {
 	decoded, err := base64.StdEncoding.DecodeString(string(text))
 	if err != nil || len(decoded) != len(k) {
-		return errors.New("TOKEN_ENCRYPTION_KEY must be 32 bytes in base64")
+		return errors.New("expected 32 bytes in base64")
 	}
 	copy(k[:], decoded)
 	return nil
@@ -70,9 +70,9 @@ func (k *EncryptionKey) UnmarshalText(text []byte) error {
 
 // Load parses and validates environment. The error is one line that names each faulty setting.
 func Load(environment map[string]string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	config, err := parseEnvironment(environment)
 	if err != nil {
-		return Config{}, err
+		return Config{}, nameUnparsableSetting(environment, err)
 	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	config.Publisher.OAuthURL = strings.TrimRight(config.Publisher.OAuthURL, "/")
@@ -84,6 +84,21 @@ func Load(environment map[string]string) (Config, error) {
 		return Config{}, errors.New(strings.Join(faults, "; "))
 	}
 	return config, nil
+}
+
+func parseEnvironment(environment map[string]string) (Config, error) {
+	return env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+}
+
+// nameUnparsableSetting finds the variable behind a parse error, which names only the Go field.
+func nameUnparsableSetting(environment map[string]string, err error) error {
+	for name, value := range environment {
+		_, settingErr := parseEnvironment(map[string]string{name: value})
+		if parseErr, isParseError := errors.AsType[env.ParseError](settingErr); isParseError {
+			return fmt.Errorf("%s is invalid: %w", name, parseErr.Err)
+		}
+	}
+	return err
 }
 
 func (c Config) listFaults() []string {
