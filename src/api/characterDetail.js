@@ -28,7 +28,8 @@ export function getDetailPollInterval(detail) {
 export function useCharacterDetail({ id, status, lastLogoutAt }) {
     const query = useApiQuery({
         path: `/characters/${encodeURIComponent(id)}`,
-        refetchOnMount: 'always',
+        // The character can have logged out since it was last open, and the server answers from its database.
+        staleTime: 0,
         refetchInterval: ({ state }) => (state.error ? false : getDetailPollInterval(state.data))
     });
 
