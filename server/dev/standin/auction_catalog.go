@@ -1,0 +1,111 @@
+package standin
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+	"strconv"
+	"strings"
+)
+
+const (
+	// FirstConnectedRealmID is the id of each region's first connected realm. The others follow it.
+	FirstConnectedRealmID = 1403
+	maxSearchResultCount  = 1000
+)
+
+// SetItems replaces the catalog of a namespace: "static", "static-forever" or "static-classic1x". The items are
+// ordered by id. They are for sale only through SetAuctions.
+func (s *Server) SetItems(space string, items []Item) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.auctions.itemsByNamespace[namespace(space)] = items
+}
+
+func (s *Server) registerItemRoutes() {
+	// The same id is another item in each line, and Forever's own catalog has gaps that Classic Era's fills.
+	foreverItems := buildAuctionItems(firstAuctionItemID + 1)
+	s.auctions.itemsByNamespace = map[namespace][]Item{
+		namespaceStatic:           buildAuctionItems(firstAuctionItemID),
+		namespaceForeverStatic:    slices.DeleteFunc(slices.Clone(foreverItems), func(item Item) bool { return item.ID%3 == 0 }),
+		namespaceClassicEraStatic: foreverItems,
+	}
+	for space := range s.auctions.itemsByNamespace {
+		s.handle(space, "/data/wow/item/{id}", s.serveItem)
+		s.handle(space, "/data/wow/search/item", s.serveItemSearch)
+	}
+	s.handle(namespaceStatic, "/data/wow/pet/index", servePetIndex)
+	s.handle(namespaceDynamic, "/data/wow/search/connected-realm", serveConnectedRealmSearch)
+	s.addGlyphChooser(func(r *apiRequest, resource string, id int) string {
+		if item, isKnown := s.findItem(r.namespace, id); isKnown && resource == "item" {
+			return item.glyph
+		}
+		return ""
+	})
+}
+
+func (s *Server) findItem(space namespace, id int) (Item, bool) {
+	items := s.auctions.itemsByNamespace[space]
+	if index, isFound := searchItemIndex(items, id); isFound {
+		return items[index], true
+	}
+	return Item{}, false
+}
+
+func searchItemIndex(items []Item, id int) (int, bool) {
+	return slices.BinarySearchFunc(items, id, func(item Item, id int) int { return cmp.Compare(item.ID, id) })
+}
+
+func (s *Server) serveItem(r *apiRequest) any {
+	if item, isKnown := s.findItem(r.namespace, r.getIntParameter("id")); isKnown {
+		return buildItemBody(item, r.localize(item.Name))
+	}
+	return nil
+}
+
+// serveItemSearch supports the id=[low,] filter. Like the publisher, it sends every translation.
+func (s *Server) serveItemSearch(r *apiRequest) any {
+	var firstID int
+	_, _ = fmt.Sscanf(r.URL.Query().Get("id"), "[%d,]", &firstID)
+	pageSize, _ := strconv.Atoi(r.URL.Query().Get("_pageSize"))
+	items := s.auctions.itemsByNamespace[r.namespace]
+	start, _ := searchItemIndex(items, firstID)
+	end := min(start+cmp.Or(pageSize, 100), start+maxSearchResultCount, len(items))
+
+	var results []object
+	for _, item := range items[start:end] {
+		results = append(results, object{"data": buildItemBody(item, item.Name.buildTranslations())})
+	}
+	return object{"page": 1, "pageSize": len(results), "results": results}
+}
+
+func buildItemBody(item Item, name any) object {
+	return object{
+		"id": item.ID, "name": name, "quality": object{"type": item.Quality}, "level": item.Level,
+		"item_class": object{"id": item.ClassID}, "item_subclass": object{"id": item.SubclassID},
+		"is_stackable": item.IsStackable,
+	}
+}
+
+func servePetIndex(r *apiRequest) any {
+	var pets []object
+	for _, pet := range auctionPets {
+		pets = append(pets, r.buildReference(namespaceStatic, "pet", pet.ID, pet.Name))
+	}
+	return object{"pets": pets}
+}
+
+func serveConnectedRealmSearch(r *apiRequest) any {
+	slugReplacer := strings.NewReplacer(" ", "-", "-", "", "'", "", "(", "", ")", "")
+	var results []object
+	for index, names := range auctionRealmsByRegion[string(r.region)] {
+		var realms []object
+		for _, name := range names {
+			realms = append(realms, object{
+				"slug": slugReplacer.Replace(strings.ToLower(name)), "name": newText(name, name, name).buildTranslations(),
+			})
+		}
+		results = append(results, object{"data": object{"id": FirstConnectedRealmID + index, "realms": realms}})
+	}
+	return object{"page": 1, "pageSize": len(results), "results": results}
+}
