@@ -54,6 +54,7 @@ export function createCharacter(name, changes) {
         raceName: 'Human',
         guildName: '',
         faction: 'alliance',
+        portraitId: null,
         specId: 63,
         specName: 'Fire',
         itemLevel: 300,

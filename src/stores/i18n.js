@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, which i18next needs to select Korean's single plural form.
+import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from 'assets/locales/en';

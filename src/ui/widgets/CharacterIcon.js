@@ -10,7 +10,7 @@ export function CharacterIcon({ character, size }) {
     return (
         <GameIcon
             kind='portrait'
-            id={character.status === 'available' ? character.id : null}
+            id={character.portraitId}
             glyph={getClassGlyph(character.classId)}
             color={getClassColor(character.classId)}
             size={size}
