@@ -15,6 +15,9 @@ const NATIVE_PACKAGES = [
     'react-native-webview'
 ];
 
+const MISSING_INTL_CLASSES = ['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'];
+const MISSING_METHODS = ['groupBy', 'toSorted', 'withResolvers'];
+
 const forbidImports = (prefixes, message) => ({ regex: `^(${prefixes.join('|')})(/|$)`, message });
 
 const SOURCE_RESTRICTIONS = [
@@ -76,16 +79,15 @@ module.exports = [
         rules: { 'no-restricted-imports': ['error', { patterns: SOURCE_RESTRICTIONS }] }
     },
     {
-        // Node and Chromium have these APIs and Hermes does not, so neither the tests nor the preview would fail.
+        // Node and Chromium have these APIs and Hermes does not.
         files: ['index.js', 'src/**/*.js', 'assets/**/*.js'],
         ignores: TEST_FILES,
         rules: {
             'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'crypto', 'Buffer'],
             'no-restricted-properties': [
                 'error',
-                ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
-                    (property) => ({ object: 'Intl', property, message: 'Hermes does not implement it.' })
-                )
+                ...MISSING_INTL_CLASSES.map((property) => ({ object: 'Intl', property })),
+                ...MISSING_METHODS.map((property) => ({ property }))
             ]
         }
     },

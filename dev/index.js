@@ -1,3 +1,4 @@
+import './preview/removeApisMissingInHermes';
 import { AppRegistry } from 'react-native';
 import { App } from 'app/App';
 import { createPreviewServices } from './preview/createPreviewServices';
