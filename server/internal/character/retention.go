@@ -10,8 +10,8 @@ import (
 )
 
 const (
-	// retentionLimit is the 30 days of the publisher's developer terms, less the interval of DeleteExpiredData.
-	retentionLimit     = 30*24*time.Hour - time.Hour
+	// retentionLimit allows for the interval between two runs of DeleteExpiredData.
+	retentionLimit     = game.Retention - time.Hour
 	validationInterval = 20 * 24 * time.Hour
 	// validationBatchSize limits the publisher calls of one RevalidateCharacters.
 	validationBatchSize = 1000
