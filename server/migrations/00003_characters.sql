@@ -25,6 +25,7 @@ CREATE TABLE characters (
     -- Both map a locale to names. profile_names wins where it has the locale.
     roster_names   jsonb       NOT NULL,
     profile_names  jsonb       NOT NULL DEFAULT '{}',
+    portrait_id    text        NOT NULL UNIQUE DEFAULT gen_random_uuid(),
     status         text        NOT NULL DEFAULT 'listed',
     spec_id        integer,
     item_level     integer,
@@ -39,7 +40,6 @@ CREATE TABLE characters (
     -- Deferred, because two characters can exchange names between imports.
     UNIQUE (account_id, id) DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX characters_id_index ON characters (id);
 
 -- Not a child of characters: the player's choices outlive the retention limit of publisher data.
 CREATE TABLE character_preferences (

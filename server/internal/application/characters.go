@@ -1,8 +1,61 @@
 package application
 
-// characterFeature is a SEAM.
-type characterFeature struct{}
+import (
+	"context"
+	"errors"
 
+	"ninefold/server/internal/auth"
+	"ninefold/server/internal/character"
+	"ninefold/server/internal/game"
+	"ninefold/server/internal/httpapi"
+	"ninefold/server/internal/postgres"
+	"ninefold/server/internal/quota"
+)
+
+type characterFeature struct {
+	Characters *character.Service
+}
+
+// wireCharacterFeature leaves the observer, the Forever describer and the handler's vault to their own features.
 func (a *Application) wireCharacterFeature() error {
+	a.Characters = character.NewService(character.Dependencies{
+		Store:        postgres.NewCharacterStore(a.Pool),
+		Source:       a.Publisher,
+		Background:   a.Tasks,
+		GetUserToken: a.Auth.GetPublisherToken,
+		GetSeason: func(ctx context.Context, region game.Region) (character.Season, error) {
+			season, err := a.GameData.GetKeystoneSeason(ctx, region)
+			return character.Season{ID: season.ID, Start: season.Start}, err
+		},
+		Regions:  a.Config.Regions,
+		MaxLevel: a.Season.MaxLevel,
+		Now:      a.Now,
+		Logger:   a.Logger,
+	})
+	a.handlers.CharacterHandler = httpapi.CharacterHandler{
+		Characters: a.Characters, Broker: a.Broker, MaxLevel: a.Season.MaxLevel,
+	}
+	a.Characters.SetNotifier(&a.handlers.CharacterHandler)
+	a.Characters.SetObserver(pendingCharacterHooks{})
+	a.Characters.SetForeverDescriber(pendingCharacterHooks{})
+	a.Media.Portraits = a.Characters
+	a.Auth.AddSignInListener(func(ctx context.Context, signIn auth.SignIn) error {
+		ctx = quota.WithAccount(ctx, signIn.AccountID)
+		return a.Characters.ImportRosters(ctx, signIn.AccountID, signIn.PublisherToken)
+	})
+	return errors.Join(
+		a.Scheduler.Add("character-retention", "@hourly", a.Characters.DeleteExpiredData),
+		a.Scheduler.Add("character-revalidation", "40 * * * *", a.Characters.RevalidateCharacters))
+}
+
+// pendingCharacterHooks is a SEAM.
+type pendingCharacterHooks struct{}
+
+func (pendingCharacterHooks) ListTrackedIDs() (_, _ []int) { return nil, nil }
+func (pendingCharacterHooks) ObserveActivity(context.Context, character.Character, character.Activity) error {
 	return nil
+}
+func (pendingCharacterHooks) ForgetCharacter(context.Context, int64) error { return nil }
+func (pendingCharacterHooks) DescribeForever(context.Context, character.Character, game.Locale) (character.ForeverRow, error) {
+	return character.ForeverRow{}, nil
 }

@@ -57,6 +57,8 @@ type Character struct {
 	AccountID   int64
 	ID          string
 	PublisherID int64
+	// PortraitID is random, so that the public media route does not reveal which characters are stored.
+	PortraitID string
 	// Name includes the surname for Forever.
 	Name    string
 	Level   int

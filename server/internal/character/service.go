@@ -108,9 +108,9 @@ func (s *Service) ListVaultCharacters(
 }
 
 // FindPortraitURL returns the address of a character's portrait, or game.ErrNotFound. It knows only stored
-// characters, so an arbitrary id costs no publisher call.
-func (s *Service) FindPortraitURL(ctx context.Context, id string) (string, error) {
-	character, err := s.deps.Store.FindAvailableCharacter(ctx, id)
+// characters, so an arbitrary portraitID costs no publisher call.
+func (s *Service) FindPortraitURL(ctx context.Context, portraitID string) (string, error) {
+	character, err := s.deps.Store.FindCharacterByPortrait(ctx, portraitID)
 	if errors.Is(err, ErrNotFound) {
 		return "", game.ErrNotFound
 	}

@@ -32,8 +32,8 @@ type RosterStore interface {
 	CountOtherRegions(ctx context.Context, accountID int64, region game.Region) ([]RegionCount, error)
 	FindCharacter(ctx context.Context, accountID int64, id string, locale game.Locale) (Character, error)
 	FindCharacterByKey(ctx context.Context, key int64, locale game.Locale) (Character, error)
-	// FindAvailableCharacter searches every account.
-	FindAvailableCharacter(ctx context.Context, id string) (Character, error)
+	// FindCharacterByPortrait searches the available characters of every account.
+	FindCharacterByPortrait(ctx context.Context, portraitID string) (Character, error)
 	ListActiveCharacters(ctx context.Context, region game.Region, minLevel int, since time.Time) ([]Character, error)
 	SavePreferences(ctx context.Context, accountID int64, id string, preferences Preferences) error
 }

@@ -22,7 +22,7 @@ const characterPendingCondition = `(c.status = 'listed' AND c.failure = ''
 const selectCharacters = `
 	SELECT c.key, c.account_id, c.id, c.region, c.line, c.realm_slug, c.name_slug, c.publisher_id, c.name, c.level,
 	       c.class_id, c.faction, c.status, c.spec_id, c.item_level, c.mplus_score, c.mplus_season, c.last_logout_at,
-	       c.fetched_at, c.failure, coalesce(p.pinned, false), coalesce(p.hidden, false),
+	       c.portrait_id, c.fetched_at, c.failure, coalesce(p.pinned, false), coalesce(p.hidden, false),
 	       coalesce(c.roster_names -> $1::text, '{}') || coalesce(c.profile_names -> $1::text, '{}'),
 	       ` + characterPendingCondition + `
 	FROM characters c
@@ -152,9 +152,9 @@ func (s *CharacterStore) FindCharacterByKey(
 	return s.findCharacterWhere(ctx, `c.key = $2`, locale, key)
 }
 
-// FindAvailableCharacter implements character.RosterStore.
-func (s *CharacterStore) FindAvailableCharacter(ctx context.Context, id string) (character.Character, error) {
-	return s.findCharacterWhere(ctx, `c.id = $2 AND c.status = 'available' ORDER BY c.key DESC`, game.LocaleEnglish, id)
+// FindCharacterByPortrait implements character.RosterStore.
+func (s *CharacterStore) FindCharacterByPortrait(ctx context.Context, portraitID string) (character.Character, error) {
+	return s.findCharacterWhere(ctx, `c.portrait_id = $2 AND c.status = 'available'`, game.LocaleEnglish, portraitID)
 }
 
 // SavePreferences implements character.RosterStore.
@@ -186,6 +186,7 @@ func scanCharacter(row pgx.CollectableRow) (character.Character, error) {
 	var c character.Character
 	err := row.Scan(&c.Key, &c.AccountID, &c.ID, &c.Region, &c.Line, &c.RealmSlug, &c.NameSlug, &c.PublisherID, &c.Name,
 		&c.Level, &c.ClassID, &c.Faction, &c.Status, &c.SpecID, &c.ItemLevel, &c.MplusScore, &c.MplusSeasonID,
-		(*zeronull.Timestamptz)(&c.LastLogoutAt), &c.FetchedAt, &c.Failure, &c.Pinned, &c.Hidden, &c.Names, &c.Pending)
+		(*zeronull.Timestamptz)(&c.LastLogoutAt), &c.PortraitID, &c.FetchedAt, &c.Failure, &c.Pinned, &c.Hidden,
+		&c.Names, &c.Pending)
 	return c, err
 }
