@@ -735,6 +735,7 @@ components:
         - specName
         - itemLevel
         - mplusScore
+        - portraitId
         - status
         - pending
         - failed
@@ -746,7 +747,7 @@ components:
       properties:
         id:
           type: string
-          description: Opaque, and not limited to ASCII. It is also the id of the portrait in the media route.
+          description: Opaque, and not limited to ASCII.
         region:
           $ref: '#/components/schemas/Region'
         line:
@@ -789,6 +790,10 @@ components:
           format: double
           nullable: true
           description: This season's rating, unrounded.
+        portraitId:
+          type: string
+          nullable: true
+          description: The id for the media kind portrait; null without a profile. Random, because that route is public.
         status:
           type: string
           enum: [listed, available, no_profile, unavailable]
@@ -819,12 +824,9 @@ components:
             - $ref: '#/components/schemas/VaultStatus'
     CharacterEvent:
       type: object
-      description: Sent on the account's live topic when one row has been refreshed.
-      required: [type, region, locale, pendingCount, character]
+      description: The data of the live event "character", which reports one refreshed row.
+      required: [region, locale, pendingCount, character]
       properties:
-        type:
-          type: string
-          enum: [character]
         region:
           $ref: '#/components/schemas/Region'
         locale:
@@ -835,12 +837,9 @@ components:
           $ref: '#/components/schemas/Character'
     RosterEvent:
       type: object
-      description: Sent on the account's live topic when a refresh has ended. The client reads the list again.
-      required: [type, region]
+      description: The data of the live event "roster", which ends a refresh. The client reads the list again.
+      required: [region]
       properties:
-        type:
-          type: string
-          enum: [roster]
         region:
           $ref: '#/components/schemas/Region'
     CharacterDetail:
