@@ -1,4 +1,12 @@
 package config
 
-// Mail is a SEAM.
-type Mail struct{}
+// Mail describes the SMTP server. Alerts by email are offered only when Host is set.
+type Mail struct {
+	Host string `env:"SMTP_HOST"`
+	Port int    `env:"SMTP_PORT" envDefault:"587"`
+	// Security is starttls, tls or none.
+	Security string `env:"SMTP_SECURITY" envDefault:"starttls"`
+	Username string `env:"SMTP_USERNAME"`
+	Password string `env:"SMTP_PASSWORD"`
+	From     string `env:"SMTP_FROM"`
+}
