@@ -1,0 +1,38 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { usePushGateway } from 'api/pushGateway';
+import { useServices } from 'stores/services';
+
+/**
+ * Reads the notification permission. It is read again when the screen gains focus and when the player returns from
+ * the system settings.
+ *
+ * @returns {{permission?: 'granted' | 'denied' | 'undetermined', requestPermission: () => Promise<void>}}
+ *     `requestPermission` prompts only a player who has not been asked yet.
+ */
+export function useNotificationPermission() {
+    const { notifications } = useServices();
+    const gateway = usePushGateway();
+    const { data: permission, refetch } = useQuery({
+        queryKey: ['notificationPermission'],
+        queryFn: gateway.getPermission,
+        networkMode: 'always',
+        staleTime: 0
+    });
+
+    useFocusEffect(
+        useCallback(() => {
+            refetch();
+        }, [refetch])
+    );
+
+    async function requestPermission() {
+        if ((await gateway.getPermission()) === 'undetermined') {
+            await notifications.requestPermission();
+        }
+        await refetch();
+    }
+
+    return { permission, requestPermission };
+}
