@@ -1,12 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { usePushGateway } from 'api/pushGateway';
 import { useServices } from 'stores/services';
 
 /**
- * Reads the notification permission. It is read again when the screen gains focus and when the player returns from
- * the system settings.
+ * Reads the notification permission. Every caller shares one query, which is read again when the app returns to the
+ * foreground, as it does from the system settings.
  *
  * @returns {{permission?: 'granted' | 'denied' | 'undetermined', requestPermission: () => Promise<void>}}
  *     `requestPermission` prompts only a player who has not been asked yet.
@@ -20,12 +18,6 @@ export function useNotificationPermission() {
         networkMode: 'always',
         staleTime: 0
     });
-
-    useFocusEffect(
-        useCallback(() => {
-            refetch();
-        }, [refetch])
-    );
 
     async function requestPermission() {
         if ((await gateway.getPermission()) === 'undetermined') {

@@ -3,14 +3,13 @@ import { View } from 'react-native';
 import { colors } from 'assets/theme';
 import { MAX_ALERTS_PER_REGION } from 'domain/alerts';
 import { useIsOnline } from 'stores/network';
-import { useServices } from 'stores/services';
-import { Banner } from 'ui/components/Banner';
 import { BottomSheet } from 'ui/components/BottomSheet';
 import { Button } from 'ui/components/Button';
 import { getRowPosition } from 'ui/components/CardRow';
 import { SectionTitle } from 'ui/components/SectionTitle';
 import { SkeletonRows } from 'ui/components/SkeletonRows';
 import { Text } from 'ui/primitives/Text';
+import { NotificationsOffBanner } from 'ui/widgets/NotificationsOffBanner';
 import { QueryPlaceholder } from 'ui/widgets/QueryView';
 import { AlertForm } from './AlertForm';
 import { AlertRow, EmptyAlertRow } from './AlertRow';
@@ -42,19 +41,12 @@ export function AlertSection({ query, priceCopper }) {
 
 function AlertList({ alerts, priceCopper }) {
     const { t } = useTranslation();
-    const { device } = useServices();
     const isOnline = useIsOnline();
     const list = useAlertList(alerts, priceCopper);
 
     return (
         <>
-            {list.permission === 'denied' && (
-                <Banner
-                    message={t('market.notifications.off')}
-                    actionLabel={t('market.notifications.openSettings')}
-                    onAction={() => device.openSettings()}
-                />
-            )}
+            <NotificationsOffBanner />
             <View>
                 {alerts.length === 0 && <EmptyAlertRow />}
                 {alerts.map((alert, index) => (

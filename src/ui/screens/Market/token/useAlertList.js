@@ -20,7 +20,7 @@ export function useAlertList(alerts, priceCopper) {
     const getErrorMessage = useErrorMessage();
     const region = useRegion();
     const session = useSession();
-    const { permission, requestPermission } = useNotificationPermission();
+    const { requestPermission } = useNotificationPermission();
     const saveMutation = useSaveAlert();
     const deleteMutation = useDeleteAlert();
     const draftRef = useRef(null);
@@ -70,7 +70,6 @@ export function useAlertList(alerts, priceCopper) {
     }
 
     return {
-        permission,
         draftRef,
         editedAlert,
         // The sheet closes when its alert is deleted on another phone.
