@@ -59,7 +59,7 @@ func (e evidence) listKeystoneRuns() []character.KeystoneRun {
 				continue
 			}
 			isKnown := slices.ContainsFunc(runs, func(known character.KeystoneRun) bool {
-				return known.CompletedAt.Sub(run.CompletedAt).Abs() <= sameRunTolerance
+				return known.DungeonID == run.DungeonID && known.CompletedAt.Sub(run.CompletedAt).Abs() <= sameRunTolerance
 			})
 			if !isKnown && run.KeyLevel > 0 {
 				runs = append(runs, run.KeystoneRun)

@@ -67,7 +67,7 @@ func (s *Service) findSubject(ctx context.Context, address RowAddress) (characte
 	if !subject.HasVault(s.deps.Season.MaxLevel) {
 		return character.Character{}, Period{}, errNoVault
 	}
-	return subject, s.deps.GetPeriod(ctx, subject.Region), nil
+	return subject, s.getPeriod(ctx, subject.Region), nil
 }
 
 func validateEdit(row Row, count int) error {

@@ -91,7 +91,7 @@ func (s *Service) listDueCharacters(
 		if len(subjects) == 0 {
 			continue
 		}
-		period := s.deps.GetPeriod(ctx, region)
+		period := s.getPeriod(ctx, region)
 		for _, subject := range subjects {
 			if isDue(subject, period) {
 				due = append(due, subject)

@@ -22,7 +22,7 @@ func (s *Service) ObserveActivity(
 	if err := s.deps.Store.SaveObservation(ctx, subject.Key, observation); err != nil {
 		return fmt.Errorf("save vault observation of %s: %w", subject.ID, err)
 	}
-	period := s.deps.GetPeriod(ctx, subject.Region)
+	period := s.getPeriod(ctx, subject.Region)
 	s.logUnknownKills(ctx, subject, observation, period)
 
 	if previous := period.getPrevious(); previous.Contains(observation.LogoutAt) {

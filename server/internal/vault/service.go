@@ -50,12 +50,11 @@ type Characters interface {
 type Dependencies struct {
 	Store      Store
 	Characters Characters
-	// GetPeriod returns the current period of region, also while the publisher is unavailable.
-	GetPeriod func(ctx context.Context, region game.Region) Period
-	Season    *season.Data
-	Regions   []game.Region
-	Now       func() time.Time
-	Logger    *slog.Logger
+	GameData   GameData
+	Season     *season.Data
+	Regions    []game.Region
+	Now        func() time.Time
+	Logger     *slog.Logger
 }
 
 // Service records what each refresh shows and calculates vaults from it. It implements character.Observer.
@@ -81,12 +80,12 @@ func (s *Service) GetStatuses(
 	if len(subjects) == 0 {
 		return map[int64]Status{}, nil
 	}
-	return s.calculateStatuses(ctx, s.deps.GetPeriod(ctx, region), subjects)
+	return s.calculateStatuses(ctx, s.getPeriod(ctx, region), subjects)
 }
 
 // ListWeekRuns returns each keystone run that any refresh of subject has shown for this week.
 func (s *Service) ListWeekRuns(ctx context.Context, subject character.Character) ([]character.KeystoneRun, error) {
-	period := s.deps.GetPeriod(ctx, subject.Region)
+	period := s.getPeriod(ctx, subject.Region)
 	records, err := s.deps.Store.ListRecords(ctx, []int64{subject.Key}, period.Start, period.Start)
 	if err != nil {
 		return nil, fmt.Errorf("list vault records of %s: %w", subject.ID, err)
