@@ -332,6 +332,72 @@ paths:
                 $ref: '#/components/schemas/CharacterDetail'
         default:
           $ref: '#/components/responses/Problem'
+  /vault/content:
+    get:
+      operationId: getVaultContent
+      summary: Lists the raids, bosses and dungeons that count this season.
+      parameters:
+        - $ref: '#/components/parameters/Region'
+        - $ref: '#/components/parameters/Locale'
+      responses:
+        '200':
+          description: The season's content.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VaultContent'
+        default:
+          $ref: '#/components/responses/Problem'
+  /characters/{characterId}/vault/edits/{row}:
+    parameters:
+      - $ref: '#/components/parameters/CharacterId'
+      - name: row
+        in: path
+        required: true
+        schema:
+          type: string
+          enum: [raid, dungeons, world]
+    put:
+      operationId: saveVaultEdit
+      summary: Sets a floor on a row's count until the reset.
+      description: >
+        Refusals: vault_count_out_of_range (400) outside 1 to the last slot's threshold; vault_count_not_raised (409)
+        at or below the observed count; vault_week_ended (409); vault_not_applicable (409) without a vault.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [count, weekStart]
+              properties:
+                count:
+                  type: integer
+                weekStart:
+                  type: integer
+                  format: int64
+                  description: The weekStart of the vault that the player edited.
+      responses:
+        '200':
+          description: The vault with the edit.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VaultStatus'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: deleteVaultEdit
+      summary: Undoes this week's edit of a row.
+      responses:
+        '200':
+          description: The vault without the edit.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VaultStatus'
+        default:
+          $ref: '#/components/responses/Problem'
   /talents/{specId}:
     get:
       operationId: getSpecTalents
@@ -1758,6 +1824,48 @@ components:
               format: int64
             isOverTime:
               type: boolean
+    VaultContent:
+      type: object
+      description: The names behind VaultActivity.sourceId.
+      x-go-type: vault.Content
+      x-go-type-import:
+        path: ninefold/server/internal/vault
+      required: [raids, dungeons]
+      properties:
+        raids:
+          type: array
+          description: Empty when the season data does not cover the current season.
+          items:
+            type: object
+            required: [id, name, bosses]
+            properties:
+              id:
+                type: integer
+              name:
+                type: string
+              bosses:
+                type: array
+                items:
+                  type: object
+                  required: [id, name]
+                  properties:
+                    id:
+                      type: integer
+                    name:
+                      type: string
+        dungeons:
+          type: array
+          items:
+            type: object
+            required: [id, instanceId, name]
+            properties:
+              id:
+                type: integer
+                description: The keystone dungeon id.
+              instanceId:
+                type: integer
+              name:
+                type: string
     SpecTalents:
       type: object
       x-go-type: talent.SpecTalents
