@@ -91,6 +91,14 @@ export function countUnlockedSlots(row) {
 }
 
 /**
+ * @param {VaultRow} row
+ * @returns {number} The count that unlocks the row's last slot, which is also the highest edit.
+ */
+export function getMaxCount(row) {
+    return row.slots[SLOTS_PER_ROW - 1].threshold;
+}
+
+/**
  * Returns the account's unlocked and possible slots, overall and per row.
  * @param {VaultCharacter[]} characters
  * @returns {{unlocked: number, total: number, rows: Record<VaultRowName, {unlocked: number, total: number}>}}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SectionTitle } from 'ui/components/SectionTitle';
+import { SkeletonRows } from 'ui/components/SkeletonRows';
+import { sectionStyles } from './styles';
+import { VaultBoard } from './VaultBoard';
+
+/** The Vault tab's shape while the roster loads. */
+export function VaultSkeleton() {
+    const { t } = useTranslation();
+    return (
+        <>
+            <View style={sectionStyles.section}>
+                <SectionTitle title={t('vault.closest.title')} />
+                <SkeletonRows count={3} />
+            </View>
+            <VaultBoard characters={[]} loadingCount={4} />
+        </>
+    );
+}

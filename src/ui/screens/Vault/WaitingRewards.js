@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing, withAlpha } from 'assets/theme';
+import { getWaitingSlotCount } from 'domain/vault';
+import { Card } from 'ui/components/Card';
+import { Glyph } from 'ui/primitives/Glyph';
+import { Text } from 'ui/primitives/Text';
+import { getClassColor } from 'ui/widgets/classAppearance';
+import { sectionStyles } from './styles';
+
+/**
+ * The characters that earned a reward last week and have not been played since.
+ *
+ * @param {{characters: import('api/characters').Character[]}} props
+ */
+export function WaitingRewards({ characters }) {
+    const { t } = useTranslation();
+    const rewarded = characters.filter(({ vault }) => getWaitingSlotCount(vault) > 0);
+    if (rewarded.length === 0) {
+        return null;
+    }
+    return (
+        <Card style={styles.card}>
+            <View style={styles.line}>
+                <Glyph name='open-treasure-chest' size={34} color={colors.gold} />
+                <View style={sectionStyles.fill}>
+                    <Text variant='heading' role='heading'>
+                        {t('vault.waiting.title')}
+                    </Text>
+                    <Text variant='caption' color={colors.textSecondary}>
+                        {t('vault.waiting.hint')}
+                    </Text>
+                </View>
+            </View>
+            {rewarded.map(({ id, name, classId, vault }) => (
+                <View key={id} accessible style={styles.line}>
+                    <Text weight='semibold' color={getClassColor(classId)} numberOfLines={1} style={sectionStyles.fill}>
+                        {name}
+                    </Text>
+                    <Text variant='caption' weight='medium' color={colors.gold}>
+                        {t('vault.slotsLastWeek', { count: getWaitingSlotCount(vault) })}
+                    </Text>
+                </View>
+            ))}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.sm, borderColor: withAlpha(colors.gold, 0.45) },
+    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md }
+});

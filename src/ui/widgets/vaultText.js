@@ -1,0 +1,52 @@
+/** @typedef {import('api/schema').components['schemas']['VaultGrade']} VaultGrade */
+
+const MAX_REMINDER_NAME_COUNT = 5;
+
+/**
+ * Returns a grade in words: "Heroic", "+10" or "Tier 8".
+ *
+ * @param {import('i18next').TFunction} t
+ * @param {VaultGrade} grade
+ */
+export function formatGrade(t, { difficulty, level }) {
+    if (level) {
+        return t(difficulty ? 'vault.grades.keyLevel' : 'vault.grades.tier', { level });
+    }
+    return t(difficulty ? `vault.difficulties.${difficulty}` : 'vault.grades.unknown');
+}
+
+/**
+ * Returns a row's count in words: "5 bosses", or "None yet".
+ *
+ * @param {import('i18next').TFunction} t
+ * @param {import('domain/vault').VaultRowName} rowName
+ * @param {import('domain/vault').VaultRow} row
+ */
+export function formatRowCount(t, rowName, { count, accuracy }) {
+    if (count > 0) {
+        return t(`vault.counts.${rowName}`, { count });
+    }
+    return t(accuracy === 'exact' ? 'vault.counts.none' : 'vault.counts.noneSeen');
+}
+
+/**
+ * Returns the title and body of the reminder notification.
+ *
+ * @param {import('i18next').TFunction} t
+ * @param {import('domain/vaultReminder').ReminderPlan} plan
+ * @param {number} leadHours
+ */
+export function formatReminder(t, { characters }, leadHours) {
+    const names = characters
+        .slice(0, MAX_REMINDER_NAME_COUNT)
+        .map(({ name, emptySlotCount }) => t('vault.reminder.character', { name, count: emptySlotCount }))
+        .join(', ');
+    const unnamedCount = characters.length - MAX_REMINDER_NAME_COUNT;
+    return {
+        title: t('vault.reminder.notificationTitle', { count: leadHours }),
+        body: t(unnamedCount > 0 ? 'vault.reminder.bodyWithMore' : 'vault.reminder.body', {
+            names,
+            count: unnamedCount
+        })
+    };
+}
