@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from 'api/client';
-import { useQueryCache } from 'api/queryCache';
+import { ACCOUNT_QUERIES, useQueryCache } from 'api/queryCache';
 import { useIsOnline } from 'stores/network';
 import { confirmWrite } from 'stores/persistence';
 import { useServices } from 'stores/services';
@@ -23,7 +23,6 @@ export function useCompleteSignIn() {
     const api = useApi();
     const region = useRegion();
     const { secureStorage } = useServices();
-    const { queryClient } = useQueryCache();
     const endLocalSession = useEndLocalSession();
 
     return useMutation({
@@ -35,7 +34,6 @@ export function useCompleteSignIn() {
             }
             await saveSession(secureStorage, session);
             useSettingsStore.save({ region, isGuest: false });
-            queryClient.invalidateQueries({ queryKey: [{ scope: 'account' }] });
         }
     });
 }
@@ -92,6 +90,20 @@ export function usePendingRevocation() {
             revokePendingToken();
         }
     }, [currentToken, isOnline, revokePendingToken]);
+}
+
+/** Refetches the account's queries when the session expires or is renewed, so every screen shows the new state. */
+export function useRefetchOnSessionChange() {
+    const { queryClient } = useQueryCache();
+    useEffect(
+        () =>
+            useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+                if (session && previousSession && session !== previousSession) {
+                    queryClient.invalidateQueries(ACCOUNT_QUERIES);
+                }
+            }),
+        [queryClient]
+    );
 }
 
 function useEndLocalSession() {

@@ -10,7 +10,9 @@ const RETENTION_MS = 30 * DAY_MS;
 const CACHE_VERSION = '1';
 
 const KEY_PREFIX = 'query';
-const ACCOUNT_QUERIES = { queryKey: [{ scope: 'account' }] };
+
+/** The filter that matches every query that needs a session. */
+export const ACCOUNT_QUERIES = { queryKey: [{ scope: 'account' }] };
 
 /**
  * Creates the query client, and its copy on the device with one storage key per query.

@@ -1,4 +1,4 @@
-import { usePendingRevocation } from 'api/auth';
+import { usePendingRevocation, useRefetchOnSessionChange } from 'api/auth';
 import { useRosterUpdates } from 'api/characters';
 import { useLiveConnection } from 'api/live';
 import { AppProviders } from 'app/AppProviders';
@@ -30,6 +30,7 @@ function AppEffects() {
     useLiveConnection();
     useRosterUpdates();
     usePendingRevocation();
+    useRefetchOnSessionChange();
     useStorageMaintenance();
     useVaultReminder();
     useAlertDelivery();

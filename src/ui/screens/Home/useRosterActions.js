@@ -12,7 +12,16 @@ export function useRosterActions() {
     const session = useSession();
     const cache = useApiCache();
     const getErrorMessage = useErrorMessage();
-    const showError = (error) => showToast(getErrorMessage(error, 'home'));
+
+    function showError(error) {
+        // An expired session has its own dialog and banner.
+        if (error.kind === 'expired') {
+            return;
+        }
+        const needsSignIn = error.code === 'publisher_sign_in_required';
+        const signInAction = { actionLabel: t('common.signIn'), onAction: openSignIn };
+        showToast(getErrorMessage(error, 'home'), needsSignIn ? signInAction : undefined);
+    }
 
     const refreshMutation = useRefreshCharacters();
     const discoverMutation = useDiscoverCharacters();
@@ -29,11 +38,7 @@ export function useRosterActions() {
         discoverMutation.mutate(undefined, {
             onSuccess: ({ addedCount: count }) =>
                 showToast(count > 0 ? t('home.discover.found', { count }) : t('home.discover.none')),
-            onError(error) {
-                const needsSignIn = error.code === 'publisher_sign_in_required';
-                const signInAction = { actionLabel: t('common.signIn'), onAction: openSignIn };
-                showToast(getErrorMessage(error, 'home'), needsSignIn ? signInAction : undefined);
-            }
+            onError: showError
         });
     }
 
