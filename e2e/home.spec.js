@@ -1,6 +1,6 @@
 import { expect, test } from './support';
 
-const SPEC_ACCOUNT_ID = 1001;
+const SPEC_ACCOUNT_ID = 1;
 
 const getRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, `) });
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
