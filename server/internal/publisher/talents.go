@@ -14,8 +14,12 @@ func (c *Client) FetchTalentTreeIDs(ctx context.Context, region game.Region) (ma
 	var body struct {
 		SpecTalentTrees []namedReference `json:"spec_talent_trees"`
 	}
-	if err := c.fetchTalentResource(ctx, region, game.LocaleEnglish, "/data/wow/talent-tree/index", &body); err != nil {
+	req := newTalentRequest(region, game.LocaleEnglish, "/data/wow/talent-tree/index")
+	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
 		return nil, err
+	}
+	if len(body.SpecTalentTrees) == 0 {
+		return nil, req.reportMissingField("spec_talent_trees")
 	}
 	treeIDs := map[int]int{}
 	for _, tree := range body.SpecTalentTrees {
@@ -49,7 +53,7 @@ func (c *Client) FetchRawSpec(
 ) (talent.RawSpec, error) {
 	var body json.RawMessage
 	path := fmt.Sprintf("/data/wow/talent-tree/%d/playable-specialization/%d", treeID, specID)
-	if err := c.fetchTalentResource(ctx, region, locale, path, &body); err != nil {
+	if _, err := c.fetchJSON(ctx, newTalentRequest(region, locale, path), &body); err != nil {
 		return talent.RawSpec{}, err
 	}
 	return ParseRawSpec(body)
@@ -100,8 +104,12 @@ func (c *Client) FetchTalentNames(ctx context.Context, region game.Region) (map[
 	var body struct {
 		Talents []namedReference `json:"talents"`
 	}
-	if err := c.fetchTalentResource(ctx, region, game.LocaleEnglish, "/data/wow/talent/index", &body); err != nil {
+	req := newTalentRequest(region, game.LocaleEnglish, "/data/wow/talent/index")
+	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
 		return nil, err
+	}
+	if len(body.Talents) == 0 {
+		return nil, req.reportMissingField("talents")
 	}
 	names := make(map[int]string, len(body.Talents))
 	for _, entry := range body.Talents {
@@ -120,7 +128,8 @@ func (c *Client) FetchTalentDetails(
 			Description string `json:"description"`
 		} `json:"rank_descriptions"`
 	}
-	if err := c.fetchTalentResource(ctx, region, locale, fmt.Sprint("/data/wow/talent/", talentID), &body); err != nil {
+	req := newTalentRequest(region, locale, fmt.Sprint("/data/wow/talent/", talentID))
+	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
 		return talent.Details{}, err
 	}
 	details := talent.Details{ID: talentID, SpecID: body.PlayableSpecialization.ID}
@@ -130,9 +139,6 @@ func (c *Client) FetchTalentDetails(
 	return details, nil
 }
 
-func (c *Client) fetchTalentResource(
-	ctx context.Context, region game.Region, locale game.Locale, path string, target any,
-) error {
-	_, err := c.fetchJSON(ctx, request{region: region, namespace: namespaceStatic, path: path, locale: locale}, target)
-	return err
+func newTalentRequest(region game.Region, locale game.Locale, path string) request {
+	return request{region: region, namespace: namespaceStatic, path: path, locale: locale}
 }

@@ -1,5 +1,5 @@
 import { BITS_PER_CHARACTER, decodeBits, encodeBits, fromBits, isBitText, toBits } from './bitStream';
-import { createBuildContent, findHeroTree, indexNodes, reconcileBuild } from './build';
+import { createBuildContent, findHeroTree, indexNodes } from './build';
 
 /**
  * @typedef {import('./build').SpecTalents} SpecTalents
@@ -104,7 +104,8 @@ export function readLoadoutSpecId(text) {
 }
 
 /**
- * Decodes the game's loadout string against the trees of its spec. Whitespace is ignored.
+ * Decodes the game's loadout string against the trees of its spec. Whitespace is ignored. An old string can
+ * purchase a node that is now granted; reconcileBuild refunds it.
  * @param {SpecTalents} talents
  * @param {string} text
  * @returns {BuildContent}
@@ -122,11 +123,10 @@ export function decodeLoadout(talents, text) {
     let heroTreeId = null;
     for (const nodeId of talents.nodeOrder) {
         const record = readRecord(reader);
-        const node = nodesById.get(nodeId);
         if (record && nodeId === talents.heroSelectionNodeId) {
             heroTreeId = toHeroTreeId(talents, record);
-        } else if (record && !node?.granted) {
-            selections[nodeId] = toSelection(nodeId, node, record);
+        } else if (record) {
+            selections[nodeId] = toSelection(nodeId, nodesById.get(nodeId), record);
         }
     }
 
@@ -160,14 +160,14 @@ function encodeNodeRecord(node, selection) {
 /**
  * Encodes content as the game's loadout string. The tree hash is zero, which makes the game skip its hash check.
  * @param {SpecTalents} talents
- * @param {BuildContent} content
+ * @param {BuildContent} content Its ranks and choices must exist in talents, as they do after reconcileBuild.
  * @returns {string}
  */
 export function encodeLoadout(talents, content) {
-    const { heroTreeId, selections } = reconcileBuild(talents, content);
-    const heroTree = findHeroTree(talents, heroTreeId);
+    const selectionsById = new Map(content.nodes.map((selection) => [selection.nodeId, selection]));
+    const heroTree = findHeroTree(talents, content.heroTreeId);
     const nodes = [...talents.classTree.nodes, ...talents.specTree.nodes, ...(heroTree?.nodes ?? [])];
-    const records = new Map(nodes.map((node) => [node.id, encodeNodeRecord(node, selections[node.id])]));
+    const records = new Map(nodes.map((node) => [node.id, encodeNodeRecord(node, selectionsById.get(node.id))]));
     if (heroTree) {
         records.set(talents.heroSelectionNodeId, encodePurchasedRecord(null, talents.heroTrees.indexOf(heroTree)));
     }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpecTalents } from 'api/talents';
 import { colors } from 'assets/theme';
+import { createBuildContent, reconcileBuild } from 'domain/talents/build';
 import { encodeLoadout } from 'domain/talents/loadoutCodec';
 import { useServices } from 'stores/services';
 import { showToast } from 'stores/toast';
@@ -76,7 +77,8 @@ function ExportSection({ draft, onDone }) {
     if (!talents) {
         return null;
     }
-    const code = encodeLoadout(talents, draft);
+    const { heroTreeId, selections } = reconcileBuild(talents, draft);
+    const code = encodeLoadout(talents, createBuildContent(talents, heroTreeId, selections));
 
     function copyCode() {
         clipboard.setText(code);
