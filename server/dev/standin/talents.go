@@ -9,7 +9,8 @@ import (
 )
 
 type talentState struct {
-	source talentfixture.Source
+	source       talentfixture.Source
+	loadoutState LoadoutState
 }
 
 // UseRecordedTalents replaces the invented current-game trees with those recorded in samplesDirectory.
@@ -24,6 +25,7 @@ func (s *Server) registerTalentRoutes() {
 	if s.SamplesDirectory != "" {
 		s.UseRecordedTalents(s.SamplesDirectory)
 	}
+	s.registerLoadoutRoutes()
 	s.handle(namespaceStatic, "/data/wow/talent-tree/index", func(*apiRequest) any {
 		return talentfixture.GetTreeIndex()
 	})

@@ -1,8 +1,13 @@
 package application
 
-// talentFeature is a SEAM.
-type talentFeature struct{}
+import "ninefold/server/internal/talent"
+
+type talentFeature struct {
+	Talents *talent.Service
+}
 
 func (a *Application) wireTalentFeature() error {
+	a.Talents = talent.NewService(a.Publisher, a.Cache, a.Characters, a.Season.Talents, a.Logger)
+	a.handlers.Talents = a.Talents
 	return nil
 }

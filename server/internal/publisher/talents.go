@@ -132,7 +132,7 @@ func (c *Client) FetchTalentDetails(
 	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
 		return talent.Details{}, err
 	}
-	details := talent.Details{ID: talentID, SpecID: body.PlayableSpecialization.ID}
+	details := talent.Details{SpecID: body.PlayableSpecialization.ID}
 	for _, rank := range body.RankDescriptions {
 		details.Descriptions = append(details.Descriptions, game.StripMarkup(rank.Description))
 	}

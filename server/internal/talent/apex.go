@@ -7,7 +7,6 @@ import (
 
 // Details is the publisher's entry for one talent id. Each tier of an apex node is a talent of its own.
 type Details struct {
-	ID           int
 	SpecID       int
 	Descriptions []string
 }
