@@ -95,6 +95,9 @@ func (s *Server) handleCharacter(line game.Line, suffix string, handler characte
 		if body == nil {
 			return nil
 		}
+		if document, isObject := body.(object); isObject {
+			document["_links"] = object{"self": r.buildLink(r.namespace, "%s", character.getPath()+suffix)}
+		}
 		return modifiedBody{lastModified: character.LastLogoutAt, body: body}
 	})
 }

@@ -3,6 +3,7 @@ package application
 import (
 	"context"
 	"errors"
+	"time"
 
 	"ninefold/server/internal/auth"
 	"ninefold/server/internal/character"
@@ -11,6 +12,9 @@ import (
 	"ninefold/server/internal/postgres"
 	"ninefold/server/internal/quota"
 )
+
+// seasonLookupTimeout keeps a hanging publisher from delaying a read of stored rows.
+const seasonLookupTimeout = 3 * time.Second
 
 type characterFeature struct {
 	Characters *character.Service
@@ -23,14 +27,11 @@ func (a *Application) wireCharacterFeature() error {
 		Source:       a.Publisher,
 		Background:   a.Tasks,
 		GetUserToken: a.Auth.GetPublisherToken,
-		GetSeason: func(ctx context.Context, region game.Region) (character.Season, error) {
-			season, err := a.GameData.GetKeystoneSeason(ctx, region)
-			return character.Season{ID: season.ID, Start: season.Start}, err
-		},
-		Regions:  a.Config.Regions,
-		MaxLevel: a.Season.MaxLevel,
-		Now:      a.Now,
-		Logger:   a.Logger,
+		GetSeason:    a.getCharacterSeason,
+		Regions:      a.Config.Regions,
+		MaxLevel:     a.Season.MaxLevel,
+		Now:          a.Now,
+		Logger:       a.Logger,
 	})
 	a.handlers.CharacterHandler = httpapi.CharacterHandler{
 		Characters: a.Characters, Broker: a.Broker, MaxLevel: a.Season.MaxLevel,
@@ -46,6 +47,17 @@ func (a *Application) wireCharacterFeature() error {
 	return errors.Join(
 		a.Scheduler.Add("character-retention", "@hourly", a.Characters.DeleteExpiredData),
 		a.Scheduler.Add("character-revalidation", "40 * * * *", a.Characters.RevalidateCharacters))
+}
+
+// getCharacterSeason falls back to the season data until the publisher has reported a season.
+func (a *Application) getCharacterSeason(ctx context.Context, region game.Region) character.Season {
+	ctx, cancel := context.WithTimeout(ctx, seasonLookupTimeout)
+	defer cancel()
+	season, err := a.GameData.GetKeystoneSeason(ctx, region)
+	if err != nil {
+		return character.Season{ID: a.Season.Vault.SeasonID}
+	}
+	return character.Season{ID: season.ID, Start: season.Start}
 }
 
 // pendingCharacterHooks is a SEAM.

@@ -3,6 +3,7 @@ package character
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"time"
 
@@ -16,6 +17,9 @@ const (
 	missingDocumentMaxAge = 24 * time.Hour
 	staleDocumentTimeout  = 2 * time.Second
 )
+
+// ErrEmptyDocument reports a response without any field. It never replaces a stored document.
+var ErrEmptyDocument = fmt.Errorf("%w: the document is empty", game.ErrUnavailable)
 
 // Resource describes one kind of publisher document of a character. T is stored as JSON.
 type Resource[T any] struct {
@@ -122,7 +126,8 @@ func fetchDocument[T any](
 	fallback Document[T],
 ) (Document[T], error) {
 	value, err := resource.Fetch(ctx, character.Address, locale)
-	if err != nil && !isMissing(err) {
+	isAbsent := isMissing(err) || errors.Is(err, ErrEmptyDocument) && !fallback.Found
+	if err != nil && !isAbsent {
 		return fallback, fmt.Errorf("fetch %s of %s: %w", resource.Name, character.ID, err)
 	}
 	document := Document[T]{Found: err == nil, LastLogoutAt: character.LastLogoutAt, FetchedAt: s.deps.Now()}

@@ -16,10 +16,7 @@ func (s *Service) LoadKeystoneSeason(
 	if err != nil {
 		return Document[KeystoneSeason]{Stale: true}, err
 	}
-	season, err := s.deps.GetSeason(ctx, character.Region)
-	if err != nil {
-		return Document[KeystoneSeason]{Stale: true}, err
-	}
+	season := s.deps.GetSeason(ctx, character.Region)
 	if !hasPlayedSeason(profile, season) {
 		return newUnplayedSeason(profile), nil
 	}
@@ -50,11 +47,7 @@ func (s *Service) clearPastScores(ctx context.Context, region game.Region, chara
 	if !slices.ContainsFunc(characters, func(c Character) bool { return c.MplusScore != nil }) {
 		return
 	}
-	season, err := s.deps.GetSeason(ctx, region)
-	if err != nil {
-		// Each score was current when it was stored, and no newer season is known.
-		return
-	}
+	season := s.deps.GetSeason(ctx, region)
 	for index := range characters {
 		if characters[index].MplusSeasonID != season.ID {
 			characters[index].MplusScore = nil

@@ -118,7 +118,7 @@ func (s *Service) refreshActivity(ctx context.Context, character *Character, loc
 }
 
 // syncKeystones sets the two keystone documents of activity, and returns the character's progress with its score.
-// The stored score stays when the profile or the current season cannot be read.
+// The stored score stays when the profile cannot be read.
 func (s *Service) syncKeystones(
 	ctx context.Context, character Character, locale game.Locale, activity *Activity,
 ) (Progress, error) {
@@ -128,10 +128,7 @@ func (s *Service) syncKeystones(
 	if err != nil {
 		return progress, err
 	}
-	season, err := s.deps.GetSeason(ctx, character.Region)
-	if err != nil {
-		return progress, err
-	}
+	season := s.deps.GetSeason(ctx, character.Region)
 	progress.MplusScore, progress.MplusSeasonID = getSeasonScore(profile, season), season.ID
 	if !hasPlayedSeason(profile, season) {
 		activity.KeystoneSeason = newUnplayedSeason(profile)

@@ -34,11 +34,12 @@ type Dependencies struct {
 	Background Background
 	// GetUserToken returns the account's publisher token, or game.ErrUserTokenExpired.
 	GetUserToken func(ctx context.Context, accountID int64) (string, error)
-	GetSeason    func(ctx context.Context, region game.Region) (Season, error)
-	Regions      []game.Region
-	MaxLevel     int
-	Now          func() time.Time
-	Logger       *slog.Logger
+	// GetSeason returns the current season, also while the publisher is unavailable.
+	GetSeason func(ctx context.Context, region game.Region) Season
+	Regions   []game.Region
+	MaxLevel  int
+	Now       func() time.Time
+	Logger    *slog.Logger
 }
 
 // Service imports rosters and refreshes characters.

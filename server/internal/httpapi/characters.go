@@ -115,11 +115,7 @@ func (h CharacterHandler) getCharacterList(ctx context.Context, view character.V
 func (h CharacterHandler) buildCharacterRows(
 	ctx context.Context, region game.Region, characters []character.Character,
 ) ([]Character, error) {
-	var vaultsByKey map[int64]vault.Status
-	var err error
-	if h.Vault != nil { // SEAM
-		vaultsByKey, err = h.Vault.GetStatuses(ctx, region, characters)
-	}
+	vaultsByKey, err := h.Vault.GetStatuses(ctx, region, characters)
 	if err != nil {
 		return nil, err
 	}

@@ -2,14 +2,18 @@ package publisher
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"net/url"
+	"regexp"
 	"strings"
 	"time"
 
 	"ninefold/server/internal/character"
 	"ninefold/server/internal/game"
 )
+
+var emptyDocumentPattern = regexp.MustCompile(`^(null|\{\s*\})$`)
 
 // typedName is the publisher's {type, name} object.
 type typedName struct {
@@ -39,13 +43,19 @@ func (c *Client) getCharacterResource(
 	if address.Line == game.LineRetail {
 		path += url.PathEscape(address.RealmSlug) + "/"
 	}
-	_, err := c.fetchJSON(ctx, request{
-		region:    address.Region,
-		namespace: namespaceProfile.forLine(address.Line),
-		path:      path + url.PathEscape(address.NameSlug) + suffix,
-		locale:    locale,
-	}, target)
-	return err
+	path += url.PathEscape(address.NameSlug) + suffix
+	var body json.RawMessage
+	req := request{region: address.Region, namespace: namespaceProfile.forLine(address.Line), path: path, locale: locale}
+	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+		return err
+	}
+	if emptyDocumentPattern.Match(body) {
+		return fmt.Errorf("GET %s: %w", path, character.ErrEmptyDocument)
+	}
+	if err := json.Unmarshal(body, target); err != nil {
+		return fmt.Errorf("GET %s: %w: %w", path, game.ErrUnavailable, err)
+	}
+	return nil
 }
 
 // FetchSummary implements character.Source.
