@@ -65,8 +65,9 @@ type GearSetBonus struct {
 
 const slotOffHand = "OFF_HAND"
 
-// slotsWithoutItemLevel do not count towards the average item level.
-var slotsWithoutItemLevel = []string{"SHIRT", "TABARD", "AMMO"}
+func (item GearItem) countsForItemLevel() bool {
+	return item.Slot != "SHIRT" && item.Slot != "TABARD" && item.Slot != "AMMO"
+}
 
 // FlagMissingEnchants returns a copy of items in which IsEnchantMissing is set on every item in enchantableSlots
 // that has no enchant. In the off hand, only a weapon takes an enchant.
@@ -79,12 +80,12 @@ func FlagMissingEnchants(items []GearItem, enchantableSlots []string) []GearItem
 	return flagged
 }
 
-// CalculateItemLevel returns the rounded mean level of items, ignoring slotsWithoutItemLevel and unknown levels.
+// CalculateItemLevel returns the rounded mean level of items, ignoring shirt, tabard, ammo and unknown levels.
 // It returns nil when the levels of half of the items or more are unknown.
 func CalculateItemLevel(items []GearItem) *int {
 	var itemCount, knownCount, levelSum int
 	for _, item := range items {
-		if slices.Contains(slotsWithoutItemLevel, item.Slot) {
+		if !item.countsForItemLevel() {
 			continue
 		}
 		itemCount++

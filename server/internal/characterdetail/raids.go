@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"ninefold/server/internal/character"
+	"ninefold/server/internal/gamedata"
 )
 
 // Raid is a character's progress in one raid.
@@ -45,15 +46,17 @@ var currentDifficulties = []character.Difficulty{
 	character.DifficultyLFR, character.DifficultyNormal, character.DifficultyHeroic, character.DifficultyMythic,
 }
 
-// NewSeasonRaid returns a raid of this season without a kill. Of difficulties it keeps the currentDifficulties.
-func NewSeasonRaid(id int, name string, bosses []Boss, difficulties []character.Difficulty) Raid {
-	raid := Raid{RaidID: id, Name: name, IsCurrentSeason: true, Progress: []RaidProgress{}, Bosses: []Boss{}}
-	for _, boss := range bosses {
+// NewSeasonRaid returns instance as a raid of this season without a kill, on those currentDifficulties that it has.
+func NewSeasonRaid(instance gamedata.Instance) Raid {
+	raid := Raid{
+		RaidID: instance.ID, Name: instance.Name, IsCurrentSeason: true, Progress: []RaidProgress{}, Bosses: []Boss{},
+	}
+	for _, boss := range instance.Bosses {
 		raid.Bosses = append(raid.Bosses, Boss{ID: boss.ID, Name: boss.Name, Kills: []BossKill{}})
 	}
 	for _, difficulty := range currentDifficulties {
-		if slices.Contains(difficulties, difficulty) {
-			raid.Progress = append(raid.Progress, RaidProgress{Difficulty: difficulty, Total: len(bosses)})
+		if slices.Contains(instance.Difficulties, string(difficulty)) {
+			raid.Progress = append(raid.Progress, RaidProgress{Difficulty: difficulty, Total: len(instance.Bosses)})
 		}
 	}
 	return raid

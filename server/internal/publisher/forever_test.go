@@ -1,0 +1,281 @@
+package publisher
+
+import (
+	"io"
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"ninefold/server/internal/characterdetail"
+	"ninefold/server/internal/game"
+	"ninefold/server/internal/talent"
+)
+
+const (
+	recordedHunter  = "level10_hunter"
+	recordedWarrior = "level32_warrior"
+	recordedPriest  = "level60_priest"
+)
+
+// newForeverSampleClient serves the recorded Forever character called name at foreverDetailAddress.
+func newForeverSampleClient(t *testing.T, name string) *Client {
+	samples := map[string]string{}
+	for _, resource := range []string{"equipment", "statistics", "specializations", "professions", "pvp-summary", "reputations"} {
+		file := "market/forever/character_" + strings.ReplaceAll(resource, "-", "_") + "_" + name + ".json"
+		samples["/profile/wow/character/name-surname/"+resource] = file
+	}
+	return newSampleClient(t, samples)
+}
+
+func TestFetchEquipment_MapsTheRecordedForeverCharacters(t *testing.T) {
+	for name, expected := range map[string]struct {
+		itemCount int
+		ranged    string
+		itemLevel *int
+	}{
+		recordedHunter:  {11, "Cracked Shortbow", new(8)},
+		recordedWarrior: {17, "Quilboar Blaster", new(29)},
+		recordedPriest:  {18, "Woestave", nil},
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual, err := newForeverSampleClient(t, name).FetchEquipment(t.Context(), foreverDetailAddress, "en_US")
+
+			require.NoError(t, err)
+			require.Len(t, actual, expected.itemCount)
+			require.Equal(t, expected.ranged, findGearSlot(actual, "RANGED").Name)
+			require.Equal(t, expected.itemLevel, characterdetail.CalculateItemLevel(actual))
+		})
+	}
+}
+
+func TestFetchEquipment_MapsRecordedAmmo(t *testing.T) {
+	actual, err := newForeverSampleClient(t, recordedHunter).FetchEquipment(t.Context(), foreverDetailAddress, "en_US")
+
+	require.NoError(t, err)
+	require.Equal(t, []string{"Adds 1.5 damage per second"}, findGearSlot(actual, "AMMO").Properties)
+}
+
+func TestFetchForeverStats_MapsTheRecordedCharacters(t *testing.T) {
+	for name, expected := range map[string]map[string]float64{
+		recordedHunter:  {"general.health": 219, "attributes.agility": 34, "ranged.haste": 10, "spell.crit": 6},
+		recordedWarrior: {"general.power": 100, "melee.crit": 11, "melee.damage": 75.7, "defense.armor": 1441},
+		recordedPriest:  {"attributes.spirit": 257, "spell.spellPower": 194, "resistances.frost": 10, "resistances.fire": 0},
+	} {
+		t.Run(name, func(t *testing.T) {
+			groups, err := newForeverSampleClient(t, name).FetchForeverStats(t.Context(), foreverDetailAddress, "en_US")
+
+			require.NoError(t, err)
+			require.Subset(t, indexStatValues(groups), expected)
+		})
+	}
+}
+
+func TestFetchForeverStats_GivesAWarriorNoSpellStats(t *testing.T) {
+	groups, err := newForeverSampleClient(t, recordedWarrior).FetchForeverStats(t.Context(), foreverDetailAddress, "en_US")
+
+	require.NoError(t, err)
+	require.Equal(t, "Rage", groups[0].Stats[1].Name)
+	require.NotContains(t, indexStatValues(groups), "spell.spellPower")
+}
+
+func TestFetchForeverStats_LeavesOutOmittedStatsAndThoseThatTheLineLacks(t *testing.T) {
+	client := newFixedBodyClient(t, `{"character": {}, "spirit": {"base": 10, "effective": 14},
+		"mastery": {"value": 0}, "versatility": 0}`)
+
+	actual, err := client.FetchForeverStats(t.Context(), foreverDetailAddress, "en_US")
+
+	require.NoError(t, err)
+	require.Equal(t, []characterdetail.StatGroup{{
+		ID: "attributes", Stats: []characterdetail.Stat{{ID: "spirit", Format: "integer", Value: 14, Bonus: 4}},
+	}}, actual)
+}
+
+func indexStatValues(groups []characterdetail.StatGroup) map[string]float64 {
+	values := map[string]float64{}
+	for _, group := range groups {
+		for _, stat := range group.Stats {
+			values[group.ID+"."+stat.ID] = stat.Value
+		}
+	}
+	return values
+}
+
+func TestFetchProfessions_MapsTheRecordedCharacters(t *testing.T) {
+	for name, expected := range map[string][]characterdetail.Profession{
+		recordedHunter: {
+			{ID: 186, Name: "Mining", IsPrimary: true, Skill: 4, Max: 75, RecipeCount: 2},
+			{ID: 185, Name: "Cooking", Skill: 1, Max: 75, RecipeCount: 4},
+		},
+		recordedWarrior: {
+			{ID: 186, Name: "Mining", IsPrimary: true, Skill: 152, Max: 225, RecipeCount: 8},
+			{ID: 164, Name: "Blacksmithing", IsPrimary: true, Skill: 170, Max: 225, RecipeCount: 68},
+			{ID: 185, Name: "Cooking", Skill: 42, Max: 75, RecipeCount: 6},
+			{ID: 356, Name: "Fishing", Skill: 23, Max: 75, RecipeCount: 2},
+			{ID: 129, Name: "First Aid", Skill: 188, Max: 225, RecipeCount: 13},
+		},
+		recordedPriest: {
+			{ID: 197, Name: "Tailoring", IsPrimary: true, Skill: 245, Max: 300, RecipeCount: 51},
+			{ID: 333, Name: "Enchanting", IsPrimary: true, Skill: 300, Max: 300, RecipeCount: 84},
+			{ID: 185, Name: "Cooking", Skill: 209, Max: 225, RecipeCount: 22},
+			{ID: 356, Name: "Fishing", Skill: 43, Max: 75, RecipeCount: 2},
+			{ID: 129, Name: "First Aid", Skill: 54, Max: 150, RecipeCount: 3},
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual, err := newForeverSampleClient(t, name).FetchProfessions(t.Context(), foreverDetailAddress, "en_US")
+
+			require.NoError(t, err)
+			require.Equal(t, expected, actual)
+		})
+	}
+}
+
+func TestFetchProfessions_ReadsASkillThatHasNoTier(t *testing.T) {
+	client := newFixedBodyClient(t, `{"character": {},
+		"secondaries": [{"profession": {"id": 356, "name": "Fishing"}, "skill_points": 9, "max_skill_points": 75}]}`)
+
+	actual, err := client.FetchProfessions(t.Context(), foreverDetailAddress, "en_US")
+
+	require.NoError(t, err)
+	require.Equal(t, []characterdetail.Profession{{ID: 356, Name: "Fishing", Skill: 9, Max: 75}}, actual)
+}
+
+func TestFetchHonor_MapsTheRecordedCharacters(t *testing.T) {
+	for name, expected := range map[string]characterdetail.Honor{
+		recordedHunter: {Battlegrounds: []characterdetail.Battleground{}},
+		recordedWarrior: {Honor: 59, Battlegrounds: []characterdetail.Battleground{
+			{ID: 489, Name: "Warsong Gulch", Played: 1, Won: 1}, {ID: 2997, Name: "Darkspear Islands", Played: 1, Won: 1},
+		}},
+		recordedPriest: {Battlegrounds: []characterdetail.Battleground{}},
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual, err := newForeverSampleClient(t, name).FetchHonor(t.Context(), foreverDetailAddress, "en_US")
+
+			require.NoError(t, err)
+			require.Equal(t, expected, actual)
+		})
+	}
+}
+
+func TestFetchReputations_MapsTheRecordedCharactersHighestFirst(t *testing.T) {
+	for name, expected := range map[string]struct {
+		count   int
+		highest characterdetail.Reputation
+	}{
+		recordedHunter:  {4, characterdetail.Reputation{FactionID: 72, Faction: "Stormwind", Standing: "Friendly", Tier: 4, Value: 4075, Max: 6000}},
+		recordedWarrior: {13, characterdetail.Reputation{FactionID: 81, Faction: "Thunder Bluff", Standing: "Honored", Tier: 5, Value: 6312, Max: 12000}},
+		recordedPriest:  {17, characterdetail.Reputation{FactionID: 72, Faction: "Stormwind", Standing: "Revered", Tier: 6, Value: 3756, Max: 21000}},
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual, err := newForeverSampleClient(t, name).FetchReputations(t.Context(), foreverDetailAddress, "en_US")
+
+			require.NoError(t, err)
+			require.Len(t, actual, expected.count)
+			require.Equal(t, expected.highest, actual[0])
+		})
+	}
+}
+
+func TestFetchSpecializations_MapsTheRecordedCharacters(t *testing.T) {
+	for name, expected := range map[string]map[string]int{
+		recordedHunter:  {},
+		recordedWarrior: {"Fury": 23},
+		recordedPriest:  {"Discipline": 12, "Holy": 3, "Shadow Magic": 36},
+	} {
+		t.Run(name, func(t *testing.T) {
+			specializations, err := newForeverSampleClient(t, name).FetchSpecializations(t.Context(), foreverDetailAddress, "en_US")
+
+			require.NoError(t, err)
+			actual := map[string]int{}
+			for _, specialization := range specializations {
+				actual[specialization.Name] = specialization.SpentPoints
+			}
+			require.Equal(t, expected, actual)
+		})
+	}
+}
+
+func TestFetchSpecializations_IgnoresTheInactiveGroup(t *testing.T) {
+	client := newFixedBodyClient(t, `{"character": {}, "specialization_groups": [
+		{"is_active": false, "specializations": [{"specialization": {"id": 26}, "spent_points": 31}]},
+		{"is_active": true, "specializations": [{"specialization": {"id": 256}, "spent_points": 5}]}]}`)
+
+	actual, err := client.FetchSpecializations(t.Context(), foreverDetailAddress, "en_US")
+
+	require.NoError(t, err)
+	require.Equal(t, []characterdetail.Specialization{{ID: 256, SpentPoints: 5, RankByTalentID: map[int]int{}}}, actual)
+}
+
+func fetchRecordedForeverTree(t *testing.T, file string) talent.Tree {
+	client := newSampleClient(t, map[string]string{
+		"/data/wow/talent-tree/1/playable-specialization/613": "market/forever/" + file,
+	})
+	tree, err := client.fetchForeverTree(t.Context(), "us", "en_US", 1, 613)
+	require.NoError(t, err)
+	return tree
+}
+
+func TestFetchForeverTree_PlacesTheRecordedPriestsPointsOnTheRecordedTree(t *testing.T) {
+	tree := fetchRecordedForeverTree(t, "talent_tree_1114_spec_613.json")
+	specializations, err := newForeverSampleClient(t, recordedPriest).FetchSpecializations(t.Context(), foreverDetailAddress, "en_US")
+	require.NoError(t, err)
+
+	actual := characterdetail.BuildTalentTrees([]talent.Tree{tree}, specializations)[0]
+
+	require.Equal(t, []int{7, 4, 18}, []int{tree.RowCount, tree.ColumnCount, len(tree.Nodes)})
+	require.Len(t, actual.Selections, 4)
+	require.Subset(t, actual.Selections, []talent.Selection{{NodeID: 105849, Rank: 5}, {NodeID: 105848, Rank: 1}, {NodeID: 105837, Rank: 4}})
+}
+
+func TestFetchForeverTree_KeepsOnlyTheUpwardHalfOfARecordedMutualDependency(t *testing.T) {
+	actual := map[int][]int{}
+	for _, node := range fetchRecordedForeverTree(t, "talent_tree_1089_spec_574.json").Nodes {
+		actual[node.ID] = node.ParentIDs
+	}
+
+	require.Equal(t, []int{104927}, actual[104928])
+	require.Empty(t, actual[104927])
+}
+
+func TestFetchForeverTrees_FindsTheRecordedClassInTheRecordedIndex(t *testing.T) {
+	const anyTree = "market/forever/talent_tree_1114_spec_613.json"
+	client := newSampleClient(t, map[string]string{
+		"/data/wow/playable-class/1":                             "market/forever/playable_class_1.json",
+		"/data/wow/talent-tree/index":                            "market/forever/talent_tree_index.json",
+		"/data/wow/talent-tree/1117/playable-specialization/26":  anyTree,
+		"/data/wow/talent-tree/1117/playable-specialization/256": anyTree,
+		"/data/wow/talent-tree/1117/playable-specialization/257": anyTree,
+	})
+
+	actual, err := client.FetchForeverTrees(t.Context(), "us", "en_US", 1)
+
+	require.NoError(t, err)
+	require.Len(t, actual, 3)
+	require.Equal(t, []int{26, 256, 257}, []int{actual[0].ID, actual[1].ID, actual[2].ID})
+}
+
+func TestFetchForeverItemLevel_ReadsTheRecordedItem(t *testing.T) {
+	client := newSampleClient(t, map[string]string{"/data/wow/item/4305": "market/forever/item_4305.json"})
+
+	actual, err := client.FetchForeverItemLevel(t.Context(), "us", 4305)
+
+	require.NoError(t, err)
+	require.Equal(t, 35, actual)
+}
+
+func TestFetchForeverItemLevel_FallsBackToClassicEra(t *testing.T) {
+	client := newTestClient(t, func(w http.ResponseWriter, r *http.Request) {
+		if r.URL.Query().Get("namespace") != "static-classic1x-us" {
+			http.Error(w, `{"code": 404}`, http.StatusNotFound)
+			return
+		}
+		_, _ = io.WriteString(w, `{"level": 28}`)
+	})
+
+	actual, err := client.FetchForeverItemLevel(t.Context(), game.RegionUS, 720)
+
+	require.NoError(t, err)
+	require.Equal(t, 28, actual)
+}
