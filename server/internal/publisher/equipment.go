@@ -15,16 +15,11 @@ type displayTextJSON struct {
 	DisplayString string `json:"display_string"`
 }
 
-type equipmentEnumJSON struct {
-	Type string `json:"type"`
-	Name string `json:"name"`
-}
-
 type equippedItemJSON struct {
-	Slot    equipmentEnumJSON `json:"slot"`
+	Slot    typedName `json:"slot"`
 	Item    namedReference    `json:"item"`
 	Name    string            `json:"name"`
-	Quality equipmentEnumJSON `json:"quality"`
+	Quality typedName `json:"quality"`
 	Level   struct {
 		Value *int `json:"value"`
 	} `json:"level"`
@@ -40,7 +35,7 @@ type equippedItemJSON struct {
 		DPS         displayTextJSON `json:"dps"`
 	} `json:"weapon"`
 	Stats []struct {
-		Type      equipmentEnumJSON `json:"type"`
+		Type      typedName `json:"type"`
 		Value     int               `json:"value"`
 		IsNegated bool              `json:"is_negated"`
 		Display   displayTextJSON   `json:"display"`
@@ -55,12 +50,12 @@ type equippedItemJSON struct {
 
 type enchantmentJSON struct {
 	DisplayString   string            `json:"display_string"`
-	EnchantmentSlot equipmentEnumJSON `json:"enchantment_slot"`
+	EnchantmentSlot typedName `json:"enchantment_slot"`
 	SourceItem      namedReference    `json:"source_item"`
 }
 
 type socketJSON struct {
-	SocketType    equipmentEnumJSON `json:"socket_type"`
+	SocketType    typedName `json:"socket_type"`
 	Item          *namedReference   `json:"item"`
 	DisplayString string            `json:"display_string"`
 }
