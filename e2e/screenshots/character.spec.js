@@ -69,7 +69,7 @@ test('loading, failed and offline', async ({ page, app, t, capture, control }) =
     await screen.waitUntilLoaded();
     await screen.close();
 
-    await control('faults', { match: 'thornhide/equipment', body: '{}' });
+    await control('faults', { match: 'thornhide/equipment', body: '<html>' });
     await screen.open('Thornhide');
     await expect(page.getByText(t('character.sections.gear.failed'))).toBeVisible();
     await capture('overview-failed-section');

@@ -16,7 +16,7 @@ func buildRatedStat(percent float64) object {
 	return object{"value": percent, "rating_bonus": percent * 0.7, "rating_normalized": int(percent * 32)}
 }
 
-func serveRetailStatistics(_ *apiRequest, character *Character) object {
+func serveRetailStatistics(_ *apiRequest, character *Character) any {
 	scale := float64(character.ItemLevel) / 311
 	shift := float64(character.ClassID - 8)
 	crit, haste := buildRatedStat((18.2+shift)*scale), buildRatedStat((27.9-shift*shift/4)*scale)
@@ -34,7 +34,7 @@ func serveRetailStatistics(_ *apiRequest, character *Character) object {
 	return body
 }
 
-func serveForeverStatistics(r *apiRequest, character *Character) object {
+func serveForeverStatistics(r *apiRequest, character *Character) any {
 	level := character.Level
 	body := object{
 		"health": level * 62, "power": level * 48,

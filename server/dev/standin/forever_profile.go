@@ -22,7 +22,7 @@ var (
 )
 
 // serveProfessions puts the skill of a secondary profession in its own fields, and that of a primary one in a tier.
-func serveProfessions(r *apiRequest, character *Character) object {
+func serveProfessions(r *apiRequest, character *Character) any {
 	const skillPerTrainerRank = 75
 	buildSkill := func(profession professionFixture) object {
 		skill := max(1, profession.skillAtCap*character.Level/60)
@@ -55,7 +55,7 @@ var battlegroundFixtures = []struct {
 	{newNamed(30, "Alterac Valley", "Alteractal", "알터랙 계곡"), 9, 3},
 }
 
-func servePvPSummary(r *apiRequest, character *Character) object {
+func servePvPSummary(r *apiRequest, character *Character) any {
 	if character.Level < foreverVeteranLevel {
 		return object{"honorable_kills": 0, "pvp_rank": 0}
 	}
@@ -101,7 +101,7 @@ var reputationFixtures = []struct {
 	{newNamed(576, "Timbermaw Hold", "Holzschlundfeste", "나무구렁 요새"), 2, 2300},
 }
 
-func serveReputations(r *apiRequest, _ *Character) object {
+func serveReputations(r *apiRequest, _ *Character) any {
 	var reputations []object
 	for _, reputation := range reputationFixtures {
 		standing := standingFixtures[reputation.tier]

@@ -135,7 +135,7 @@ func buildForeverTooltip(r *apiRequest, node foreverNode, rank int) object {
 }
 
 // serveForeverSpecializations spends one point a level from level 10: up to 31 in the first tree, then the second.
-func serveForeverSpecializations(r *apiRequest, character *Character) object {
+func serveForeverSpecializations(r *apiRequest, character *Character) any {
 	const firstTreePoints = 31
 	class, _ := findForeverClass(func(class foreverClass) bool { return class.classID == character.ClassID })
 	totalPoints := max(0, character.Level-9)

@@ -37,7 +37,7 @@ func getPrimaryStats(classID int) (active, inactive string) {
 }
 
 // serveRetailEquipment leaves the off hand empty, the second ring without an enchant and the wrist socket empty.
-func serveRetailEquipment(r *apiRequest, character *Character) object {
+func serveRetailEquipment(r *apiRequest, character *Character) any {
 	var items []object
 	for index, slot := range gearSlots[:len(gearLevelOffsets)] {
 		isSetItem := slices.Contains(gearSetSlots, slot.slotType)
@@ -77,7 +77,7 @@ func serveRetailEquipment(r *apiRequest, character *Character) object {
 }
 
 // serveForeverEquipment omits item levels, as the publisher does. Only a hunter has the ranged and ammo slots filled.
-func serveForeverEquipment(r *apiRequest, character *Character) object {
+func serveForeverEquipment(r *apiRequest, character *Character) any {
 	var items []object
 	for index, slot := range gearSlots {
 		isRanged := slot.slotType == "RANGED" || slot.slotType == "AMMO"

@@ -156,7 +156,7 @@ func TestGetDetail_AnUnreadableResourceFailsOnlyItsSection(t *testing.T) {
 
 func TestGetDetail_RecoversFromAFailureUnaided(t *testing.T) {
 	p := signIn(t)
-	p.Publisher.AddFault(standin.Fault{Match: "/equipment", Body: new("{}")})
+	p.Publisher.AddFault(standin.Fault{Match: "/equipment", Body: new("<html>")})
 	p.getDetail(mageID, "en_US")
 	p.Publisher.ClearFaults()
 

@@ -16,10 +16,10 @@ type displayTextJSON struct {
 }
 
 type equippedItemJSON struct {
-	Slot    typedName `json:"slot"`
-	Item    namedReference    `json:"item"`
-	Name    string            `json:"name"`
-	Quality typedName `json:"quality"`
+	Slot    typedName      `json:"slot"`
+	Item    namedReference `json:"item"`
+	Name    string         `json:"name"`
+	Quality typedName      `json:"quality"`
 	Level   struct {
 		Value *int `json:"value"`
 	} `json:"level"`
@@ -35,10 +35,10 @@ type equippedItemJSON struct {
 		DPS         displayTextJSON `json:"dps"`
 	} `json:"weapon"`
 	Stats []struct {
-		Type      typedName `json:"type"`
-		Value     int               `json:"value"`
-		IsNegated bool              `json:"is_negated"`
-		Display   displayTextJSON   `json:"display"`
+		Type      typedName       `json:"type"`
+		Value     int             `json:"value"`
+		IsNegated bool            `json:"is_negated"`
+		Display   displayTextJSON `json:"display"`
 	} `json:"stats"`
 	Spells []struct {
 		Description string `json:"description"`
@@ -49,15 +49,15 @@ type equippedItemJSON struct {
 }
 
 type enchantmentJSON struct {
-	DisplayString   string            `json:"display_string"`
-	EnchantmentSlot typedName `json:"enchantment_slot"`
-	SourceItem      namedReference    `json:"source_item"`
+	DisplayString   string         `json:"display_string"`
+	EnchantmentSlot typedName      `json:"enchantment_slot"`
+	SourceItem      namedReference `json:"source_item"`
 }
 
 type socketJSON struct {
-	SocketType    typedName `json:"socket_type"`
-	Item          *namedReference   `json:"item"`
-	DisplayString string            `json:"display_string"`
+	SocketType    typedName       `json:"socket_type"`
+	Item          *namedReference `json:"item"`
+	DisplayString string          `json:"display_string"`
 }
 
 type itemSetJSON struct {
@@ -77,10 +77,9 @@ func (c *Client) FetchEquipment(
 	ctx context.Context, address character.Address, locale game.Locale,
 ) ([]characterdetail.GearItem, error) {
 	var body struct {
-		characterDocumentJSON
 		EquippedItems []equippedItemJSON `json:"equipped_items"`
 	}
-	if err := c.fetchCharacterDocument(ctx, address, "/equipment", locale, &body); err != nil {
+	if err := c.getCharacterResource(ctx, address, "/equipment", locale, &body); err != nil {
 		return nil, err
 	}
 	items := make([]characterdetail.GearItem, len(body.EquippedItems))

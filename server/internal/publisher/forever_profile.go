@@ -27,11 +27,10 @@ func (c *Client) FetchProfessions(
 	ctx context.Context, address character.Address, locale game.Locale,
 ) ([]characterdetail.Profession, error) {
 	var body struct {
-		characterDocumentJSON
 		Primaries   []professionJSON `json:"primaries"`
 		Secondaries []professionJSON `json:"secondaries"`
 	}
-	if err := c.fetchCharacterDocument(ctx, address, "/professions", locale, &body); err != nil {
+	if err := c.getCharacterResource(ctx, address, "/professions", locale, &body); err != nil {
 		return nil, err
 	}
 	professions := []characterdetail.Profession{}
@@ -57,7 +56,6 @@ func (c *Client) FetchHonor(
 	ctx context.Context, address character.Address, locale game.Locale,
 ) (characterdetail.Honor, error) {
 	var body struct {
-		characterDocumentJSON
 		HonorableKills int `json:"honorable_kills"`
 		PvPRank        int `json:"pvp_rank"`
 		MapStatistics  []struct {
@@ -69,7 +67,7 @@ func (c *Client) FetchHonor(
 			} `json:"match_statistics"`
 		} `json:"pvp_map_statistics"`
 	}
-	if err := c.fetchCharacterDocument(ctx, address, "/pvp-summary", locale, &body); err != nil {
+	if err := c.getCharacterResource(ctx, address, "/pvp-summary", locale, &body); err != nil {
 		return characterdetail.Honor{}, err
 	}
 	battlegrounds := make([]characterdetail.Battleground, len(body.MapStatistics))
@@ -101,10 +99,9 @@ func (c *Client) FetchReputations(
 	ctx context.Context, address character.Address, locale game.Locale,
 ) ([]characterdetail.Reputation, error) {
 	var body struct {
-		characterDocumentJSON
 		Reputations []reputationJSON `json:"reputations"`
 	}
-	if err := c.fetchCharacterDocument(ctx, address, "/reputations", locale, &body); err != nil {
+	if err := c.getCharacterResource(ctx, address, "/reputations", locale, &body); err != nil {
 		return nil, err
 	}
 	slices.SortStableFunc(body.Reputations, func(a, b reputationJSON) int { return b.Standing.Raw - a.Standing.Raw })
@@ -127,7 +124,6 @@ func (c *Client) FetchSpecializations(
 	ctx context.Context, address character.Address, locale game.Locale,
 ) ([]characterdetail.Specialization, error) {
 	var body struct {
-		characterDocumentJSON
 		Groups []struct {
 			IsActive        bool `json:"is_active"`
 			Specializations []struct {
@@ -140,7 +136,7 @@ func (c *Client) FetchSpecializations(
 			} `json:"specializations"`
 		} `json:"specialization_groups"`
 	}
-	if err := c.fetchCharacterDocument(ctx, address, "/specializations", locale, &body); err != nil {
+	if err := c.getCharacterResource(ctx, address, "/specializations", locale, &body); err != nil {
 		return nil, err
 	}
 	specializations := []characterdetail.Specialization{}

@@ -12,7 +12,6 @@ const manaPowerTypeID = 0
 
 // foreverStatsJSON has a pointer for each stat, because the publisher omits some and an omitted stat is not 0.
 type foreverStatsJSON struct {
-	characterDocumentJSON
 	Health    *float64       `json:"health"`
 	Power     *float64       `json:"power"`
 	PowerType namedReference `json:"power_type"`
@@ -64,7 +63,7 @@ func (c *Client) FetchForeverStats(
 	ctx context.Context, address character.Address, locale game.Locale,
 ) ([]characterdetail.StatGroup, error) {
 	var body foreverStatsJSON
-	if err := c.fetchCharacterDocument(ctx, address, "/statistics", locale, &body); err != nil {
+	if err := c.getCharacterResource(ctx, address, "/statistics", locale, &body); err != nil {
 		return nil, err
 	}
 

@@ -19,12 +19,12 @@ const (
 	recordedPriest  = "level60_priest"
 )
 
-// newForeverSampleClient serves the recorded Forever character called name at foreverDetailAddress.
+// newForeverSampleClient serves the recorded Forever character called name at foreverTestAddress.
 func newForeverSampleClient(t *testing.T, name string) *Client {
 	samples := map[string]string{}
 	for _, resource := range []string{"equipment", "statistics", "specializations", "professions", "pvp-summary", "reputations"} {
 		file := "market/forever/character_" + strings.ReplaceAll(resource, "-", "_") + "_" + name + ".json"
-		samples["/profile/wow/character/name-surname/"+resource] = file
+		samples["/profile/wow/character/first-last/"+resource] = file
 	}
 	return newSampleClient(t, samples)
 }
@@ -40,7 +40,7 @@ func TestFetchEquipment_MapsTheRecordedForeverCharacters(t *testing.T) {
 		recordedPriest:  {18, "Woestave", nil},
 	} {
 		t.Run(name, func(t *testing.T) {
-			actual, err := newForeverSampleClient(t, name).FetchEquipment(t.Context(), foreverDetailAddress, "en_US")
+			actual, err := newForeverSampleClient(t, name).FetchEquipment(t.Context(), foreverTestAddress, "en_US")
 
 			require.NoError(t, err)
 			require.Len(t, actual, expected.itemCount)
@@ -51,7 +51,7 @@ func TestFetchEquipment_MapsTheRecordedForeverCharacters(t *testing.T) {
 }
 
 func TestFetchEquipment_MapsRecordedAmmo(t *testing.T) {
-	actual, err := newForeverSampleClient(t, recordedHunter).FetchEquipment(t.Context(), foreverDetailAddress, "en_US")
+	actual, err := newForeverSampleClient(t, recordedHunter).FetchEquipment(t.Context(), foreverTestAddress, "en_US")
 
 	require.NoError(t, err)
 	require.Equal(t, []string{"Adds 1.5 damage per second"}, findGearSlot(actual, "AMMO").Properties)
@@ -64,7 +64,7 @@ func TestFetchForeverStats_MapsTheRecordedCharacters(t *testing.T) {
 		recordedPriest:  {"attributes.spirit": 257, "spell.spellPower": 194, "resistances.frost": 10, "resistances.fire": 0},
 	} {
 		t.Run(name, func(t *testing.T) {
-			groups, err := newForeverSampleClient(t, name).FetchForeverStats(t.Context(), foreverDetailAddress, "en_US")
+			groups, err := newForeverSampleClient(t, name).FetchForeverStats(t.Context(), foreverTestAddress, "en_US")
 
 			require.NoError(t, err)
 			require.Subset(t, indexStatValues(groups), expected)
@@ -73,7 +73,7 @@ func TestFetchForeverStats_MapsTheRecordedCharacters(t *testing.T) {
 }
 
 func TestFetchForeverStats_GivesAWarriorNoSpellStats(t *testing.T) {
-	groups, err := newForeverSampleClient(t, recordedWarrior).FetchForeverStats(t.Context(), foreverDetailAddress, "en_US")
+	groups, err := newForeverSampleClient(t, recordedWarrior).FetchForeverStats(t.Context(), foreverTestAddress, "en_US")
 
 	require.NoError(t, err)
 	require.Equal(t, "Rage", groups[0].Stats[1].Name)
@@ -81,10 +81,10 @@ func TestFetchForeverStats_GivesAWarriorNoSpellStats(t *testing.T) {
 }
 
 func TestFetchForeverStats_LeavesOutOmittedStatsAndThoseThatTheLineLacks(t *testing.T) {
-	client := newFixedBodyClient(t, `{"character": {}, "spirit": {"base": 10, "effective": 14},
+	client := newFixedBodyClient(t, `{"spirit": {"base": 10, "effective": 14},
 		"mastery": {"value": 0}, "versatility": 0}`)
 
-	actual, err := client.FetchForeverStats(t.Context(), foreverDetailAddress, "en_US")
+	actual, err := client.FetchForeverStats(t.Context(), foreverTestAddress, "en_US")
 
 	require.NoError(t, err)
 	require.Equal(t, []characterdetail.StatGroup{{
@@ -124,7 +124,7 @@ func TestFetchProfessions_MapsTheRecordedCharacters(t *testing.T) {
 		},
 	} {
 		t.Run(name, func(t *testing.T) {
-			actual, err := newForeverSampleClient(t, name).FetchProfessions(t.Context(), foreverDetailAddress, "en_US")
+			actual, err := newForeverSampleClient(t, name).FetchProfessions(t.Context(), foreverTestAddress, "en_US")
 
 			require.NoError(t, err)
 			require.Equal(t, expected, actual)
@@ -133,10 +133,9 @@ func TestFetchProfessions_MapsTheRecordedCharacters(t *testing.T) {
 }
 
 func TestFetchProfessions_ReadsASkillThatHasNoTier(t *testing.T) {
-	client := newFixedBodyClient(t, `{"character": {},
-		"secondaries": [{"profession": {"id": 356, "name": "Fishing"}, "skill_points": 9, "max_skill_points": 75}]}`)
+	client := newFixedBodyClient(t, `{"secondaries": [{"profession": {"id": 356, "name": "Fishing"}, "skill_points": 9, "max_skill_points": 75}]}`)
 
-	actual, err := client.FetchProfessions(t.Context(), foreverDetailAddress, "en_US")
+	actual, err := client.FetchProfessions(t.Context(), foreverTestAddress, "en_US")
 
 	require.NoError(t, err)
 	require.Equal(t, []characterdetail.Profession{{ID: 356, Name: "Fishing", Skill: 9, Max: 75}}, actual)
@@ -151,7 +150,7 @@ func TestFetchHonor_MapsTheRecordedCharacters(t *testing.T) {
 		recordedPriest: {Battlegrounds: []characterdetail.Battleground{}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			actual, err := newForeverSampleClient(t, name).FetchHonor(t.Context(), foreverDetailAddress, "en_US")
+			actual, err := newForeverSampleClient(t, name).FetchHonor(t.Context(), foreverTestAddress, "en_US")
 
 			require.NoError(t, err)
 			require.Equal(t, expected, actual)
@@ -169,7 +168,7 @@ func TestFetchReputations_MapsTheRecordedCharactersHighestFirst(t *testing.T) {
 		recordedPriest:  {17, characterdetail.Reputation{FactionID: 72, Faction: "Stormwind", Standing: "Revered", Tier: 6, Value: 3756, Max: 21000}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			actual, err := newForeverSampleClient(t, name).FetchReputations(t.Context(), foreverDetailAddress, "en_US")
+			actual, err := newForeverSampleClient(t, name).FetchReputations(t.Context(), foreverTestAddress, "en_US")
 
 			require.NoError(t, err)
 			require.Len(t, actual, expected.count)
@@ -185,7 +184,7 @@ func TestFetchSpecializations_MapsTheRecordedCharacters(t *testing.T) {
 		recordedPriest:  {"Discipline": 12, "Holy": 3, "Shadow Magic": 36},
 	} {
 		t.Run(name, func(t *testing.T) {
-			specializations, err := newForeverSampleClient(t, name).FetchSpecializations(t.Context(), foreverDetailAddress, "en_US")
+			specializations, err := newForeverSampleClient(t, name).FetchSpecializations(t.Context(), foreverTestAddress, "en_US")
 
 			require.NoError(t, err)
 			actual := map[string]int{}
@@ -198,11 +197,11 @@ func TestFetchSpecializations_MapsTheRecordedCharacters(t *testing.T) {
 }
 
 func TestFetchSpecializations_IgnoresTheInactiveGroup(t *testing.T) {
-	client := newFixedBodyClient(t, `{"character": {}, "specialization_groups": [
+	client := newFixedBodyClient(t, `{"specialization_groups": [
 		{"is_active": false, "specializations": [{"specialization": {"id": 26}, "spent_points": 31}]},
 		{"is_active": true, "specializations": [{"specialization": {"id": 256}, "spent_points": 5}]}]}`)
 
-	actual, err := client.FetchSpecializations(t.Context(), foreverDetailAddress, "en_US")
+	actual, err := client.FetchSpecializations(t.Context(), foreverTestAddress, "en_US")
 
 	require.NoError(t, err)
 	require.Equal(t, []characterdetail.Specialization{{ID: 256, SpentPoints: 5, RankByTalentID: map[int]int{}}}, actual)
@@ -219,7 +218,7 @@ func fetchRecordedForeverTree(t *testing.T, file string) talent.Tree {
 
 func TestFetchForeverTree_PlacesTheRecordedPriestsPointsOnTheRecordedTree(t *testing.T) {
 	tree := fetchRecordedForeverTree(t, "talent_tree_1114_spec_613.json")
-	specializations, err := newForeverSampleClient(t, recordedPriest).FetchSpecializations(t.Context(), foreverDetailAddress, "en_US")
+	specializations, err := newForeverSampleClient(t, recordedPriest).FetchSpecializations(t.Context(), foreverTestAddress, "en_US")
 	require.NoError(t, err)
 
 	actual := characterdetail.BuildTalentTrees([]talent.Tree{tree}, specializations)[0]

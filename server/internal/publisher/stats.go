@@ -23,7 +23,6 @@ type ratedStatJSON struct {
 }
 
 type totalsJSON struct {
-	characterDocumentJSON
 	Strength           attributeJSON `json:"strength"`
 	Agility            attributeJSON `json:"agility"`
 	Intellect          attributeJSON `json:"intellect"`
@@ -40,7 +39,7 @@ type totalsJSON struct {
 // FetchTotals returns the stats of a current-game character.
 func (c *Client) FetchTotals(ctx context.Context, address character.Address) (characterdetail.Totals, error) {
 	var body totalsJSON
-	if err := c.fetchCharacterDocument(ctx, address, "/statistics", game.LocaleEnglish, &body); err != nil {
+	if err := c.getCharacterResource(ctx, address, "/statistics", game.LocaleEnglish, &body); err != nil {
 		return characterdetail.Totals{}, err
 	}
 

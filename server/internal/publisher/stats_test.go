@@ -9,11 +9,9 @@ import (
 )
 
 func TestFetchTotals_MapsTheRecordedStatistics(t *testing.T) {
-	client := newSampleClient(t, map[string]string{
-		"/profile/wow/character/realm/name/statistics": "profile/character-statistics.json",
-	})
+	client := newProfileSampleClient(t, "/statistics", "character-statistics.json")
 
-	actual, err := client.FetchTotals(t.Context(), retailDetailAddress)
+	actual, err := client.FetchTotals(t.Context(), retailTestAddress)
 
 	require.NoError(t, err)
 	require.Equal(t, characterdetail.Totals{
@@ -26,10 +24,10 @@ func TestFetchTotals_MapsTheRecordedStatistics(t *testing.T) {
 }
 
 func TestFetchTotals_UsesSpellCritForAnIntellectCharacter(t *testing.T) {
-	client := newFixedBodyClient(t, `{"character": {}, "intellect": {"effective": 900}, "agility": {"effective": 50},
+	client := newFixedBodyClient(t, `{"intellect": {"effective": 900}, "agility": {"effective": 50},
 		"melee_crit": {"value": 5}, "spell_crit": {"value": 20}}`)
 
-	actual, err := client.FetchTotals(t.Context(), retailDetailAddress)
+	actual, err := client.FetchTotals(t.Context(), retailTestAddress)
 
 	require.NoError(t, err)
 	require.Equal(t, "intellect", actual.PrimaryStat)
@@ -37,9 +35,9 @@ func TestFetchTotals_UsesSpellCritForAnIntellectCharacter(t *testing.T) {
 }
 
 func TestFetchTotals_AcceptsTheOlderRatingField(t *testing.T) {
-	client := newFixedBodyClient(t, `{"character": {}, "mastery": {"value": 30, "rating": 412}}`)
+	client := newFixedBodyClient(t, `{"mastery": {"value": 30, "rating": 412}}`)
 
-	actual, err := client.FetchTotals(t.Context(), retailDetailAddress)
+	actual, err := client.FetchTotals(t.Context(), retailTestAddress)
 
 	require.NoError(t, err)
 	require.Equal(t, characterdetail.SecondaryStat{Percent: 30, Rating: 412}, actual.Mastery)
