@@ -60,7 +60,7 @@ func (s *Server) serveItem(r *apiRequest) any {
 	if item, isKnown := s.findItem(r.namespace, r.getIntParameter("id")); isKnown {
 		return buildItemBody(item, r.localize(item.Name))
 	}
-	return nil
+	return findForeverGearItem(r, r.getIntParameter("id"))
 }
 
 // serveItemSearch supports the id=[low,] filter. Like the publisher, it sends every translation.
