@@ -61,12 +61,27 @@ func TestRefresh_RequestsOnlyTheSummaryBelowTheLevelCap(t *testing.T) {
 	assert.Equal(t, []string{"draenor/mirel"}, listRequestedPaths(t, server))
 }
 
-func TestRefresh_DoesNotRequestASeasonThatWasNotPlayed(t *testing.T) {
+func TestRefresh_DoesNotRequestASeasonKnownToBeUnplayed(t *testing.T) {
 	server, customPlayer := startWithCharacters(t, standin.Character{Name: "Mirel", Level: 90})
-
 	customPlayer.loadRoster()
+	server.Publisher.LogOut("us-draenor-mirel")
+	server.Publisher.ClearRequests()
+
+	customPlayer.refreshRoster()
 
 	assert.Zero(t, server.Publisher.CountRequests("/mythic-keystone-profile/season"))
+}
+
+func TestRefresh_RequestsTheSeasonAfterItsFirstRun(t *testing.T) {
+	server, customPlayer := startWithCharacters(t, standin.Character{Name: "Mirel", Level: 90})
+	customPlayer.loadRoster()
+	server.Publisher.Play("us-draenor-mirel", standin.Session{Runs: []standin.Run{{DungeonID: 249, KeyLevel: 2}}})
+	server.Publisher.ClearRequests()
+
+	roster := customPlayer.refreshRoster()
+
+	assert.NotNil(t, roster.Characters[0].MplusScore)
+	assert.Equal(t, 1, server.Publisher.CountRequests("/mythic-keystone-profile/season"))
 }
 
 func TestRefresh_DoesNotAskAgainForAMissingDocument(t *testing.T) {

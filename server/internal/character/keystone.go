@@ -3,6 +3,7 @@ package character
 import (
 	"context"
 	"slices"
+	"sync"
 
 	"ninefold/server/internal/game"
 )
@@ -21,6 +22,32 @@ func (s *Service) LoadKeystoneSeason(
 		return newUnplayedSeason(profile), nil
 	}
 	return Load(ctx, s, s.keystoneSeasonResource(season.ID), character, locale)
+}
+
+// syncKeystones is Sync for the Mythic+ profile and for the best runs of season.
+func (s *Service) syncKeystones(
+	ctx context.Context, character Character, locale game.Locale, season Season,
+) (Document[KeystoneProfile], Document[KeystoneSeason], error) {
+	syncRuns := sync.OnceValues(func() (Document[KeystoneSeason], error) {
+		return Sync(ctx, s, s.keystoneSeasonResource(season.ID), character, locale)
+	})
+	// Only the profile says whether the season's document exists. Not waiting for it saves a round trip.
+	var prefetch sync.WaitGroup
+	defer prefetch.Wait()
+	if character.mayHavePlayed(season) {
+		prefetch.Go(func() { _, _ = syncRuns() })
+	}
+	profile, err := Sync(ctx, s, s.KeystoneProfileResource(), character, locale)
+	if err != nil || !hasPlayedSeason(profile, season) {
+		return profile, newUnplayedSeason(profile), err
+	}
+	runs, err := syncRuns()
+	return profile, runs, err
+}
+
+// mayHavePlayed is false when the last logout precedes season, or the previous refresh found no score in it.
+func (c Character) mayHavePlayed(season Season) bool {
+	return !c.LastLogoutAt.Before(season.Start) && (c.MplusSeasonID != season.ID || c.MplusScore != nil)
 }
 
 // hasPlayedSeason reports whether the rating in profile belongs to season, and the season's document exists.

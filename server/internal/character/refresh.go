@@ -95,10 +95,12 @@ func (s *Service) refreshActivity(ctx context.Context, character *Character, loc
 		activity                           Activity
 		keystoneErr, raidsErr, dungeonsErr error
 		statisticsErr, questsErr           error
-		progress                           Progress
 		group                              sync.WaitGroup
 	)
-	group.Go(func() { progress, keystoneErr = s.syncKeystones(ctx, *character, locale, &activity) })
+	season := s.deps.GetSeason(ctx, character.Region)
+	group.Go(func() {
+		activity.KeystoneProfile, activity.KeystoneSeason, keystoneErr = s.syncKeystones(ctx, *character, locale, season)
+	})
 	group.Go(func() { activity.Raids, raidsErr = Sync(ctx, s, s.RaidsResource(), *character, locale) })
 	group.Go(func() { activity.Dungeons, dungeonsErr = Sync(ctx, s, s.dungeonsResource(), *character, locale) })
 	statisticIDs, questIDs := s.observer.ListTrackedIDs()
@@ -112,28 +114,9 @@ func (s *Service) refreshActivity(ctx context.Context, character *Character, loc
 	}
 	group.Wait()
 
-	character.Progress = progress
+	if !activity.KeystoneProfile.Stale {
+		character.MplusScore, character.MplusSeasonID = getSeasonScore(activity.KeystoneProfile, season), season.ID
+	}
 	observerErr := s.observer.ObserveActivity(ctx, *character, activity)
 	return errors.Join(keystoneErr, raidsErr, dungeonsErr, statisticsErr, questsErr, observerErr)
-}
-
-// syncKeystones sets the two keystone documents of activity, and returns the character's progress with its score.
-// The stored score stays when the profile cannot be read.
-func (s *Service) syncKeystones(
-	ctx context.Context, character Character, locale game.Locale, activity *Activity,
-) (Progress, error) {
-	progress := character.Progress
-	profile, err := Sync(ctx, s, s.KeystoneProfileResource(), character, locale)
-	activity.KeystoneProfile, activity.KeystoneSeason = profile, Document[KeystoneSeason]{Stale: true}
-	if err != nil {
-		return progress, err
-	}
-	season := s.deps.GetSeason(ctx, character.Region)
-	progress.MplusScore, progress.MplusSeasonID = getSeasonScore(profile, season), season.ID
-	if !hasPlayedSeason(profile, season) {
-		activity.KeystoneSeason = newUnplayedSeason(profile)
-		return progress, nil
-	}
-	activity.KeystoneSeason, err = Sync(ctx, s, s.keystoneSeasonResource(season.ID), character, locale)
-	return progress, err
 }
