@@ -1,6 +1,7 @@
 package characters_test
 
 import (
+	"context"
 	"net/http"
 	"strings"
 	"testing"
@@ -10,6 +11,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ninefold/server/dev/standin"
+	"ninefold/server/internal/character"
+	"ninefold/server/internal/game"
 	"ninefold/server/internal/httpapi"
 )
 
@@ -90,6 +93,38 @@ func TestOutage_RetriesOnlyTheFailedRowAfterThirtySeconds(t *testing.T) {
 
 	assert.Nil(t, roster.Failure)
 	assert.Equal(t, []string{"argent-dawn/emberlyn"}, listRequestedPaths(t, server))
+}
+
+type panickingDescriber struct{}
+
+func (panickingDescriber) DescribeForever(
+	context.Context, character.Character, game.Locale,
+) (character.ForeverRow, error) {
+	panic("defect")
+}
+
+func TestPanic_FailsOnlyItsRow(t *testing.T) {
+	server := startServer(t)
+	server.App.Characters.SetForeverDescriber(panickingDescriber{})
+
+	roster := signIn(t, server, standin.SpecAccountID).loadRoster()
+
+	assert.True(t, findRow(t, roster, brannID).Failed)
+	assert.False(t, findRow(t, roster, emberlynID).Failed)
+	assert.Zero(t, roster.PendingCount)
+}
+
+func TestJobRefresh_RecordsAFailedDocumentForTheNextRun(t *testing.T) {
+	server, specPlayer := startWithLoadedRoster(t)
+	emberlyn, err := server.App.Characters.FindCharacter(t.Context(), standin.SpecAccountID, emberlynID, "en_US")
+	require.NoError(t, err)
+	server.Publisher.LogOut(emberlynID)
+	server.Publisher.AddFault(standin.Fault{Match: "/encounters/raids", Status: http.StatusBadRequest})
+
+	err = server.App.Characters.RefreshCharacter(t.Context(), emberlyn.Key)
+
+	require.ErrorIs(t, err, game.ErrUnavailable)
+	assert.True(t, findRow(t, specPlayer.getRoster(), emberlynID).Failed)
 }
 
 func TestSpentQuota_IsReported(t *testing.T) {

@@ -78,7 +78,7 @@ func TestRevalidation_AsksOnceInTwentyDays(t *testing.T) {
 		listRequestedPaths(t, server))
 }
 
-func TestRevalidation_DeletesTheProfileForGood(t *testing.T) {
+func TestRevalidation_DeletesTheProfile(t *testing.T) {
 	for name, invalidate := range map[string]func(*standin.Character){
 		"is_valid false": func(c *standin.Character) { c.IsInvalid = true },
 		"another id":     func(c *standin.Character) { c.ID++ },
@@ -92,10 +92,19 @@ func TestRevalidation_DeletesTheProfileForGood(t *testing.T) {
 
 			server.RunJob("character-revalidation")
 
-			assert.Equal(t, httpapi.CharacterStatusUnavailable, customPlayer.loadRoster().Characters[0].Status)
+			assert.Equal(t, 1, countRows(t, server, "characters WHERE status = 'unavailable'"))
 			assert.Zero(t, countRows(t, server, "character_documents"))
 		})
 	}
+}
+
+func TestRevalidation_IsNotUndoneByARefreshWhileTheCharacterIsInvalid(t *testing.T) {
+	server, customPlayer := startWithCharacters(t, standin.Character{Name: "Mirel", Level: 90, IsInvalid: true})
+	customPlayer.loadRoster()
+	server.Clock.Advance(21 * day)
+	server.RunJob("character-revalidation")
+
+	assert.Equal(t, httpapi.CharacterStatusUnavailable, customPlayer.loadRoster().Characters[0].Status)
 }
 
 func TestRevalidation_DeletesNothingDuringAnOutage(t *testing.T) {

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ninefold/server/dev/standin"
+	"ninefold/server/dev/testserver"
 	"ninefold/server/internal/character"
 	"ninefold/server/internal/game"
 	"ninefold/server/internal/httpapi"
@@ -164,6 +165,19 @@ func TestPreferences_RefuseAnotherAccountsCharacter(t *testing.T) {
 	response := signIn(t, server, standin.EmptyAccountID).setPreferences(emberlynID, `{"pinned": true}`)
 
 	response.RequireProblem(http.StatusNotFound, "character_not_found")
+}
+
+func TestCharacterID_ThatIsNotValidTextIsRefused(t *testing.T) {
+	_, specPlayer := startWithLoadedRoster(t)
+
+	for _, id := range []string{"a%00b", "a%FFb"} {
+		for _, response := range []*testserver.Response{
+			specPlayer.Send(http.MethodPatch, "/characters/"+id+"/preferences", `{"pinned": true}`),
+			specPlayer.Get("/media/portrait/" + id + "?region=us"),
+		} {
+			assert.Contains(t, []int{http.StatusBadRequest, http.StatusNotFound}, response.Status, id)
+		}
+	}
 }
 
 func TestPreferences_RefuseAMalformedBody(t *testing.T) {

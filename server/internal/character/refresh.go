@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"runtime/debug"
 	"sync"
 
 	"ninefold/server/internal/game"
@@ -27,7 +28,13 @@ func (s *Service) RefreshCharacter(ctx context.Context, key int64) error {
 }
 
 // refreshProfile reads a character's summary, then the documents that its row needs, and stores what it could read.
-func (s *Service) refreshProfile(ctx context.Context, character Character, locale game.Locale) error {
+func (s *Service) refreshProfile(ctx context.Context, character Character, locale game.Locale) (err error) {
+	// A row stays queued until it is refreshed, so a panic would otherwise stop each instance that resumes it.
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("refresh %s: panic: %v\n%s", character.ID, cause, debug.Stack())
+		}
+	}()
 	summary, err := s.fetchOwnSummary(ctx, character, locale)
 	if isMissing(err) {
 		return s.deleteProfile(ctx, character)
@@ -45,6 +52,7 @@ func (s *Service) refreshProfile(ctx context.Context, character Character, local
 	case character.HasVault(s.deps.MaxLevel):
 		rowErr = s.refreshActivity(ctx, &character, locale)
 	}
+	character.Failure = getFailureCode(rowErr)
 	return errors.Join(rowErr, s.deps.Store.SaveProfile(ctx, character, locale))
 }
 
@@ -58,10 +66,19 @@ func (s *Service) fetchOwnSummary(ctx context.Context, character Character, loca
 	if summary.PublisherID != character.PublisherID {
 		return Summary{}, game.ErrNotFound
 	}
-	if character.Status == StatusUnavailable {
-		return summary, s.checkValidity(ctx, character)
+	if character.Status != StatusUnavailable {
+		return summary, nil
 	}
-	return summary, nil
+	validity, err := s.deps.Source.FetchValidity(ctx, character.Address)
+	switch {
+	case isMissing(err):
+		// The summary that was just read is the better evidence.
+		return summary, nil
+	case err == nil && !validity.confirms(character):
+		return Summary{}, game.ErrNotFound
+	default:
+		return summary, err
+	}
 }
 
 func (c *Character) applySummary(summary Summary) {

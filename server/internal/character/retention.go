@@ -44,8 +44,8 @@ func (s *Service) RevalidateCharacters(ctx context.Context) error {
 }
 
 func (s *Service) revalidateCharacter(ctx context.Context, character Character) error {
-	err := s.checkValidity(ctx, character)
-	if isMissing(err) {
+	validity, err := s.deps.Source.FetchValidity(ctx, character.Address)
+	if isMissing(err) || err == nil && !validity.confirms(character) {
 		return s.deleteProfile(ctx, character)
 	}
 	if err != nil {
@@ -54,13 +54,8 @@ func (s *Service) revalidateCharacter(ctx context.Context, character Character) 
 	return s.deps.Store.SaveValidation(ctx, character.Key, s.deps.Now())
 }
 
-// checkValidity returns game.ErrNotFound when the character is invalid or its address belongs to another one.
-func (s *Service) checkValidity(ctx context.Context, character Character) error {
-	validity, err := s.deps.Source.FetchValidity(ctx, character.Address)
-	if err == nil && (!validity.Valid || validity.PublisherID != character.PublisherID) {
-		return game.ErrNotFound
-	}
-	return err
+func (v Validity) confirms(character Character) bool {
+	return v.Valid && v.PublisherID == character.PublisherID
 }
 
 func (s *Service) deleteProfile(ctx context.Context, character Character) error {

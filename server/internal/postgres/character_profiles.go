@@ -16,11 +16,11 @@ func (s *CharacterStore) SaveProfile(ctx context.Context, c character.Character,
 	_, err := s.pool.Exec(ctx, `
 		UPDATE characters SET
 		    status = $2, level = $3, class_id = $4, faction = $5, spec_id = $6, item_level = $7, mplus_score = $8,
-		    mplus_season = $9, fetched_at = $10, last_logout_at = $11, failure = '',
-		    profile_names = CASE WHEN last_logout_at = $11 THEN profile_names ELSE '{}' END || $12
+		    mplus_season = $9, fetched_at = $10, last_logout_at = $11, failure = $12,
+		    profile_names = CASE WHEN last_logout_at = $11 THEN profile_names ELSE '{}' END || $13
 		WHERE key = $1`,
 		c.Key, c.Status, c.Level, c.ClassID, c.Faction, c.SpecID, c.ItemLevel, c.MplusScore, c.MplusSeasonID,
-		c.FetchedAt, c.LastLogoutAt, map[game.Locale]character.Names{locale: c.Names})
+		c.FetchedAt, c.LastLogoutAt, c.Failure, map[game.Locale]character.Names{locale: c.Names})
 	return err
 }
 
@@ -34,8 +34,8 @@ func (s *CharacterStore) SaveFailure(ctx context.Context, key int64, failure str
 func (s *CharacterStore) DeleteProfile(ctx context.Context, key int64, status character.Status, now time.Time) error {
 	_, err := s.pool.Exec(ctx, `
 		WITH deleted AS (DELETE FROM character_documents WHERE character_key = $1)
-		UPDATE characters SET status = $2, fetched_at = $3, failure = '', profile_names = '{}', spec_id = NULL,
-		                      item_level = NULL, mplus_score = NULL, last_logout_at = NULL
+		UPDATE characters SET status = $2, fetched_at = $3, validated_at = $3, failure = '', profile_names = '{}',
+		                      spec_id = NULL, item_level = NULL, mplus_score = NULL, last_logout_at = NULL
 		WHERE key = $1`,
 		key, status, now)
 	return err
