@@ -37,8 +37,6 @@ func (a *Application) wireCharacterFeature() error {
 		Characters: a.Characters, Broker: a.Broker, MaxLevel: a.Season.MaxLevel,
 	}
 	a.Characters.SetNotifier(&a.handlers.CharacterHandler)
-	a.Characters.SetObserver(pendingCharacterHooks{})
-	a.Characters.SetForeverDescriber(pendingCharacterHooks{})
 	a.Media.Portraits = a.Characters
 	a.Auth.AddSignInListener(func(ctx context.Context, signIn auth.SignIn) error {
 		ctx = quota.WithAccount(ctx, signIn.AccountID)
@@ -58,16 +56,4 @@ func (a *Application) getCharacterSeason(ctx context.Context, region game.Region
 		return character.Season{ID: a.Season.Vault.SeasonID}
 	}
 	return character.Season{ID: season.ID, Start: season.Start}
-}
-
-// pendingCharacterHooks is a SEAM.
-type pendingCharacterHooks struct{}
-
-func (pendingCharacterHooks) ListTrackedIDs() (_, _ []int) { return nil, nil }
-func (pendingCharacterHooks) ObserveActivity(context.Context, character.Character, character.Activity) error {
-	return nil
-}
-func (pendingCharacterHooks) ForgetCharacter(context.Context, int64) error { return nil }
-func (pendingCharacterHooks) DescribeForever(context.Context, character.Character, game.Locale) (character.ForeverRow, error) {
-	return character.ForeverRow{}, nil
 }

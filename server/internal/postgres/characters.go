@@ -2,10 +2,12 @@ package postgres
 
 import (
 	"context"
+	"errors"
 	"slices"
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype/zeronull"
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -168,7 +170,7 @@ func (s *CharacterStore) SavePreferences(
 		ON CONFLICT (account_id, region, realm_slug, publisher_id) DO UPDATE
 		SET pinned = coalesce($3, p.pinned), hidden = coalesce($4, p.hidden)`,
 		accountID, id, preferences.Pinned, preferences.Hidden)
-	if err == nil && result.RowsAffected() == 0 {
+	if isInvalidText(err) || err == nil && result.RowsAffected() == 0 {
 		return character.ErrNotFound
 	}
 	return err
@@ -179,7 +181,17 @@ func (s *CharacterStore) findCharacterWhere(
 ) (character.Character, error) {
 	rows, _ := s.pool.Query(ctx, selectCharacters+` WHERE `+condition, arguments...)
 	found, err := pgx.CollectOneRow(rows, scanCharacter)
+	if isInvalidText(err) {
+		return character.Character{}, character.ErrNotFound
+	}
 	return found, replaceNoRows(err, character.ErrNotFound)
+}
+
+// isInvalidText reports whether an argument had a NUL or was not UTF-8, which no stored id can match.
+func isInvalidText(err error) bool {
+	const characterNotInRepertoire = "22021"
+	postgresErr, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresErr.Code == characterNotInRepertoire
 }
 
 func scanCharacter(row pgx.CollectableRow) (character.Character, error) {
