@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
 import { useApi } from 'api/client';
 import { useWeek } from 'api/gamedata';
-import { useIsLiveConnected, useLiveEvent } from 'api/live';
+import { useLiveEvent } from 'api/live';
 import { useApiCache, useApiQuery } from 'api/queries';
 import { updateCharacter } from 'domain/roster';
 import { MINUTE_MS } from 'domain/time';
@@ -15,8 +15,9 @@ import { useDataLocale, useRegion } from 'stores/settings';
 export const CHARACTERS_PATH = '/characters';
 
 const ROSTER_STALE_TIME_MS = MINUTE_MS;
-const POLL_INTERVAL_MS = 1000;
-const POLL_INTERVAL_WITH_SOCKET_MS = 4000;
+
+/** Every update restarts the interval, so nothing is polled while the socket delivers rows. */
+const POLL_INTERVAL_MS = 1500;
 
 /**
  * Reads the account's roster in the current region, with each vault rolled over at the weekly reset. While rows are
@@ -26,7 +27,6 @@ const POLL_INTERVAL_WITH_SOCKET_MS = 4000;
  */
 export function useCharacters() {
     const { weekStart } = useWeek();
-    const pollIntervalMs = useIsLiveConnected() ? POLL_INTERVAL_WITH_SOCKET_MS : POLL_INTERVAL_MS;
     const rollOverRoster = useCallback(
         (roster) => ({ ...roster, characters: rollOverCharacters(roster.characters, weekStart) }),
         [weekStart]
@@ -35,7 +35,7 @@ export function useCharacters() {
         path: CHARACTERS_PATH,
         staleTime: ROSTER_STALE_TIME_MS,
         select: rollOverRoster,
-        refetchInterval: ({ state }) => (state.data?.pendingCount > 0 && !state.error ? pollIntervalMs : false)
+        refetchInterval: ({ state }) => (state.data?.pendingCount > 0 && !state.error ? POLL_INTERVAL_MS : false)
     });
 }
 
@@ -70,7 +70,7 @@ function useRosterRequest(path, getRoster) {
     return useMutation({
         async mutationFn() {
             const { data } = await api.post(path, undefined, { params });
-            cache.update(CHARACTERS_PATH, () => getRoster(data), params);
+            cache.replace(CHARACTERS_PATH, getRoster(data), params);
             return data;
         }
     });

@@ -66,6 +66,9 @@ export function useApiCache() {
             /** Refetches `path`, in every region and locale. */
             invalidate: (path) => queryClient.invalidateQueries({ queryKey: [{ path }] }),
 
+            /** Sets the response of the queries of `path` that match `params`, also of those that failed to load. */
+            replace: (path, data, params) => queryClient.setQueriesData({ queryKey: [{ path, params }] }, data),
+
             /** Applies `updateData` to the loaded responses of `path` that match `params`, by default this region. */
             update(path, updateData, params = { region }) {
                 const filters = { queryKey: [{ path, params }] };

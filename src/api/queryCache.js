@@ -48,14 +48,17 @@ export function createQueryCache(storage) {
         }
     });
 
+    function removeQueries(filters) {
+        queryClient.removeQueries(filters);
+        return persister.removeQueries(filters);
+    }
+
     return {
         queryClient,
         persistQuery: persister.persisterFn,
         removeExpiredQueries: () => persister.persisterGc().catch(ignoreCacheFailure),
-        async removeAccountQueries() {
-            queryClient.removeQueries(ACCOUNT_QUERIES);
-            await persister.removeQueries(ACCOUNT_QUERIES);
-        }
+        removeAccountQueries: () => removeQueries(ACCOUNT_QUERIES),
+        removeAllQueries: () => removeQueries().catch(ignoreCacheFailure)
     };
 }
 

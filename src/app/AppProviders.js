@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState, StatusBar, StyleSheet } from 'react-native';
@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal, ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApiClientContext, createApiClient } from 'api/client';
-import { createQueryCache, QueryCacheContext } from 'api/queryCache';
+import { createQueryCache, QueryCacheContext, useQueryCache } from 'api/queryCache';
 import { ErrorBoundary } from 'app/ErrorBoundary';
 import { navigationTheme, paperTheme } from 'app/libraryThemes';
 import { colors } from 'assets/theme';
@@ -53,15 +53,25 @@ export function AppProviders({ services, children }) {
 
 /** The portal host is inside the navigation container, so a sheet can navigate. Toasts are above both. */
 function InterfaceProviders({ children }) {
+    const { removeAllQueries } = useQueryCache();
+    const navigationRef = useNavigationContainerRef();
+    const [isTabBarVisible, setIsTabBarVisible] = useState(false);
+    const trackTabBar = () => setIsTabBarVisible(navigationRef.getRootState().routes.at(-1).name === 'Tabs');
+
     return (
         <SafeAreaProvider>
             <ThemeProvider theme={paperTheme}>
-                <ErrorBoundary>
-                    <NavigationContainer theme={navigationTheme}>
+                <ErrorBoundary onReset={removeAllQueries}>
+                    <NavigationContainer
+                        ref={navigationRef}
+                        theme={navigationTheme}
+                        onReady={trackTabBar}
+                        onStateChange={trackTabBar}
+                    >
                         <Portal.Host>{children}</Portal.Host>
                     </NavigationContainer>
                 </ErrorBoundary>
-                <ToastHost />
+                <ToastHost isTabBarVisible={isTabBarVisible} />
             </ThemeProvider>
         </SafeAreaProvider>
     );

@@ -4,7 +4,10 @@ import { EmptyState } from 'ui/components/EmptyState';
 import { Screen } from 'ui/components/Screen';
 import { ScreenScrollView } from 'ui/components/ScreenScrollView';
 
-/** Replaces its children with a recovery screen after a rendering error. React has no hook for this. */
+/**
+ * Replaces its children with a recovery screen after a rendering error. Reload awaits the `onReset` prop first, so
+ * that cached data that caused the error cannot cause it again.
+ */
 export class ErrorBoundary extends Component {
     state = { hasError: false };
 
@@ -12,9 +15,14 @@ export class ErrorBoundary extends Component {
         return { hasError: true };
     }
 
+    reload = async () => {
+        await this.props.onReset();
+        this.setState({ hasError: false });
+    };
+
     render() {
         if (this.state.hasError) {
-            return <CrashScreen onReload={() => this.setState({ hasError: false })} />;
+            return <CrashScreen onReload={this.reload} />;
         }
         return this.props.children;
     }

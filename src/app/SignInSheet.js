@@ -45,12 +45,14 @@ function OpenSignInSheet() {
     return (
         <BottomSheet visible fullHeight scrollable={false} title={t('welcome.sheetTitle')} onClose={cancelSignIn}>
             {attempt && isIdle ? (
-                <SignInView
-                    authorizeUrl={attempt.authorizeUrl}
-                    onCode={(code) => completeSignIn({ code, verifier: attempt.verifier })}
-                    onCancel={cancelSignIn}
-                    onError={(code) => closeWithMessage(t([`welcome.errors.${code}`, 'welcome.failed']))}
-                />
+                <View style={styles.page}>
+                    <SignInView
+                        authorizeUrl={attempt.authorizeUrl}
+                        onCode={(code) => completeSignIn({ code, verifier: attempt.verifier })}
+                        onCancel={cancelSignIn}
+                        onError={(code) => closeWithMessage(t([`welcome.errors.${code}`, 'welcome.failed']))}
+                    />
+                </View>
             ) : (
                 <View style={styles.progress}>
                     <ActivityIndicator size='large' color={colors.accent} />
@@ -62,5 +64,6 @@ function OpenSignInSheet() {
 }
 
 const styles = StyleSheet.create({
+    page: { flex: 1 },
     progress: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg }
 });

@@ -17,8 +17,9 @@ const TONES = {
  * A message that stays while its cause lasts, with an optional action.
  *
  * @param {{message: string, tone?: keyof typeof TONES, actionLabel?: string, onAction?: () => void}} props
+ * @param {boolean} [props.loading] Shows that the action is running.
  */
-export function Banner({ message, tone = 'warning', actionLabel, onAction, style }) {
+export function Banner({ message, tone = 'warning', actionLabel, onAction, loading, style }) {
     const { color, icon } = TONES[tone];
     return (
         <View aria-live='polite' style={[styles.banner, { backgroundColor: withAlpha(color, 0.14) }, style]}>
@@ -26,7 +27,7 @@ export function Banner({ message, tone = 'warning', actionLabel, onAction, style
             <Text weight='semibold' color={color} style={styles.message}>
                 {message}
             </Text>
-            {onAction && <Button variant='text' label={actionLabel} onPress={onAction} />}
+            {onAction && <Button variant='text' label={actionLabel} onPress={onAction} loading={loading} />}
         </View>
     );
 }

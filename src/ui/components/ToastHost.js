@@ -9,13 +9,18 @@ const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
 const TAB_BAR_CLEARANCE = 84;
 
-/** Displays the toast that showToast set, above the tab bar and any sheet. */
-export function ToastHost() {
+/**
+ * Displays the toast that showToast set, in front of any sheet.
+ *
+ * @param {{isTabBarVisible: boolean}} props
+ */
+export function ToastHost({ isTabBarVisible }) {
     const toast = useToastStore((state) => state.toast);
     const insets = useSafeAreaInsets();
     if (!toast) {
         return null;
     }
+    const clearance = (isTabBarVisible ? TAB_BAR_CLEARANCE : spacing.sm) + (toast.clearance ?? 0);
     return (
         <Snackbar
             key={toast.id}
@@ -23,7 +28,7 @@ export function ToastHost() {
             duration={toast.onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}
             onDismiss={() => dismissToast(toast.id)}
             action={toast.onAction && { label: toast.actionLabel, onPress: toast.onAction }}
-            wrapperStyle={{ paddingBottom: insets.bottom + TAB_BAR_CLEARANCE + (toast.clearance ?? 0) }}
+            wrapperStyle={{ paddingBottom: insets.bottom + clearance }}
             style={styles.toast}
         >
             <Text role='alert'>{toast.message}</Text>

@@ -16,9 +16,10 @@ export function QueryBanner({ query, updatedAt, style }) {
     const { t } = useTranslation();
     const { formatRecentTime } = useFormat();
     const isOnline = useIsOnline();
-    const { data, error, dataUpdatedAt, refetch } = query;
+    const { data, error, dataUpdatedAt, isFetching, refetch } = query;
 
-    if (data === undefined || (isOnline && !error)) {
+    const isReconnecting = isFetching && error?.kind === 'offline';
+    if (data === undefined || (isOnline && (!error || isReconnecting))) {
         return null;
     }
     const time = formatRecentTime(updatedAt ?? dataUpdatedAt);
@@ -40,6 +41,7 @@ export function QueryBanner({ query, updatedAt, style }) {
             message={t('common.banners.failed', { time })}
             actionLabel={t('common.retry')}
             onAction={() => refetch()}
+            loading={isFetching}
             style={style}
         />
     );

@@ -24,5 +24,5 @@ export function getClassColor(classId) {
 
 /** Returns the glyph name of a class, or a neutral glyph for an unknown `classId`. */
 export function getClassGlyph(classId) {
-    return CLASS_APPEARANCES[classId]?.glyph ?? 'hooded-figure';
+    return CLASS_APPEARANCES[classId]?.glyph ?? 'visored-helm';
 }

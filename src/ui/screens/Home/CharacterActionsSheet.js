@@ -32,7 +32,7 @@ export function CharacterActionsSheet({ character, actions, onClose }) {
                     title={t('home.actions.hide')}
                     description={t('home.actions.hideDescription')}
                     disabled={!isOnline}
-                    onPress={() => runAction(actions.toggleHidden)}
+                    onPress={() => runAction(actions.hide)}
                 />
             </View>
         </BottomSheet>

@@ -15,7 +15,6 @@ import { CharacterIcon } from 'ui/widgets/CharacterIcon';
 import { getClassColor, getClassGlyph } from 'ui/widgets/classAppearance';
 import { GameIcon } from 'ui/widgets/GameIcon';
 import { VaultGrid } from 'ui/widgets/VaultGrid';
-import { describeCharacter } from './describeCharacter';
 
 /** One character of the roster: loading, unavailable or loaded. It re-renders only when its own props change. */
 export const CharacterRow = memo(function CharacterRow(props) {
@@ -69,7 +68,9 @@ function LoadedRow({ character, maxLevel, onOpen, onShowActions, isFirst, isLast
     const { t } = useTranslation();
     const { formatNumber } = useFormat();
     const { name, classId, pinned, vault } = character;
-    const description = describeCharacter(character, maxLevel, t);
+    const description = describeCharacter(character);
+    const showsLevel = character.line === 'forever' || character.level < maxLevel;
+    const levelText = showsLevel && t('home.row.level', { level: character.level });
     const note = getNote(character, t);
     const stats = [
         { key: 'itemLevel', value: character.itemLevel, color: colors.text },
@@ -80,6 +81,7 @@ function LoadedRow({ character, maxLevel, onOpen, onShowActions, isFirst, isLast
         name,
         pinned && t('home.row.pinned'),
         description,
+        levelText,
         ...stats.map(({ key, value }) => t(`home.row.${key}Label`, { value: formatNumber(value) })),
         vault && t('vault.slotsUnlockedLabel', { unlocked: vault.slotsUnlocked, total: SLOTS_PER_VAULT }),
         note
@@ -106,6 +108,11 @@ function LoadedRow({ character, maxLevel, onOpen, onShowActions, isFirst, isLast
                     {description}
                 </Text>
                 <View style={styles.stats}>
+                    {showsLevel && (
+                        <Text variant='caption' weight='semibold'>
+                            {levelText}
+                        </Text>
+                    )}
                     {stats.map(({ key, value, color }) => (
                         <Text key={key} variant='caption' color={colors.textSecondary}>
                             <Text weight='semibold' color={color}>
@@ -136,6 +143,10 @@ function LoadedRow({ character, maxLevel, onOpen, onShowActions, isFirst, isLast
             )}
         </CardRow>
     );
+}
+
+function describeCharacter({ specName, className, realmName, rulesetName }) {
+    return [`${specName} ${className}`.trim(), realmName || rulesetName].filter(Boolean).join(' · ');
 }
 
 function getNote({ failed, pending, vault }, t) {

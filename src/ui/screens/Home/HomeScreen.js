@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { spacing } from 'assets/theme';
@@ -28,6 +28,10 @@ export function HomeScreen() {
     const { query, roster, actions, filter, sheet } = home;
     const listRef = useRef(null);
     useScrollToTop(listRef);
+
+    useEffect(() => {
+        listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }, [filter.isOpen, filter.text]);
 
     function renderItem({ item, index }) {
         if (item.type === 'title') {
@@ -59,7 +63,7 @@ export function HomeScreen() {
                 isRosterLoading={home.isLoadingRows}
                 onOpen={home.openCharacter}
                 onShowActions={sheet.openCharacterActions}
-                onHide={actions.toggleHidden}
+                onHide={actions.hide}
                 {...position}
             />
         );

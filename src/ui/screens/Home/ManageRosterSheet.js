@@ -40,11 +40,7 @@ export function ManageRosterSheet({ characters, actions, onClose }) {
 function ManagedRow({ character, actions }) {
     const { t } = useTranslation();
     const { name, level, classId, realmName, rulesetName, pinned, hidden } = character;
-    const description = [
-        hidden && t('home.manage.hidden'),
-        t('home.manage.level', { level }),
-        realmName || rulesetName
-    ];
+    const description = [hidden && t('home.manage.hidden'), t('home.row.level', { level }), realmName || rulesetName];
     return (
         <View style={styles.row}>
             <CharacterIcon character={character} size={36} />

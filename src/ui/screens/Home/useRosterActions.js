@@ -6,7 +6,7 @@ import { openSignIn, useSession } from 'stores/session';
 import { showToast } from 'stores/toast';
 import { useErrorMessage } from 'ui/hooks/useErrorMessage';
 
-/** Returns what the player can do to the roster. Each action reports its result in a toast. */
+/** Returns what the player can do to the roster. A failure shows a toast. */
 export function useRosterActions() {
     const { t } = useTranslation();
     const session = useSession();
@@ -42,14 +42,14 @@ export function useRosterActions() {
         });
     }
 
-    const toggleHidden = useCallback(
-        ({ id, name, hidden }) => {
+    const hide = useCallback(
+        ({ id, name }) => {
             const setHidden = (value) => setPreference({ characterId: id, name: 'hidden', value });
-            setHidden(!hidden);
-            if (!hidden) {
-                const undoAction = { actionLabel: t('common.undo'), onAction: () => setHidden(false) };
-                showToast(t('home.actions.hiddenToast', { name }), undoAction);
-            }
+            setHidden(true);
+            showToast(t('home.actions.hiddenToast', { name }), {
+                actionLabel: t('common.undo'),
+                onAction: () => setHidden(false)
+            });
         },
         [setPreference, t]
     );
@@ -60,6 +60,7 @@ export function useRosterActions() {
         discover,
         isDiscovering: discoverMutation.isPending,
         togglePinned: ({ id, pinned }) => setPreference({ characterId: id, name: 'pinned', value: !pinned }),
-        toggleHidden
+        toggleHidden: ({ id, hidden }) => setPreference({ characterId: id, name: 'hidden', value: !hidden }),
+        hide
     };
 }

@@ -29,7 +29,7 @@ export function AccountCard({ session }) {
     return (
         <Card style={styles.card}>
             <View style={styles.identity}>
-                <GameIcon glyph='hooded-figure' color={session ? colors.accentPink : colors.violet} size={52} />
+                <GameIcon glyph='visored-helm' color={session ? colors.accentPink : colors.violet} size={52} />
                 <View style={styles.names}>
                     <Text variant='heading' numberOfLines={1}>
                         {session?.battletag ?? t('settings.account.guestName')}

@@ -1,6 +1,6 @@
 import { GamepadIcon } from '@solar-icons/react-native/linear/gamepad';
 import { GlobalIcon } from '@solar-icons/react-native/linear/global';
-import { TranslationIcon } from '@solar-icons/react-native/linear/translation';
+import { ChatRoundLineIcon } from '@solar-icons/react-native/linear/chat-round-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DATA_LANGUAGES, LANGUAGE_AUTONYMS, REGIONS, UI_LANGUAGES } from 'domain/locale';
@@ -8,21 +8,20 @@ import { setUiLanguage, useSettingsStore } from 'stores/settings';
 import { OptionSheet } from 'ui/components/OptionSheet';
 import { SettingRow } from 'ui/components/SettingRow';
 
+function createOption(value, label, description) {
+    return { value, label, description: description === label ? undefined : description };
+}
+
 /** The first three rows of the preferences card: interface language, game data language and region. */
 export function PreferenceRows() {
     const { t } = useTranslation();
     const { uiLanguage, dataLanguage, region } = useSettingsStore();
 
-    const toDataLanguageOption = (value) => {
-        const label = t(`settings.languages.${value}`);
-        return { value, label, description: label === LANGUAGE_AUTONYMS[value] ? undefined : LANGUAGE_AUTONYMS[value] };
-    };
-
     return (
         <>
             <OptionRow
                 isFirst
-                icon={TranslationIcon}
+                icon={ChatRoundLineIcon}
                 title={t('settings.uiLanguage')}
                 options={UI_LANGUAGES.map((value) => ({ value, label: LANGUAGE_AUTONYMS[value] }))}
                 value={uiLanguage}
@@ -32,14 +31,18 @@ export function PreferenceRows() {
                 icon={GamepadIcon}
                 title={t('settings.dataLanguage')}
                 description={t('settings.dataLanguageDescription')}
-                options={DATA_LANGUAGES.map(toDataLanguageOption)}
+                options={DATA_LANGUAGES.map((value) =>
+                    createOption(value, t(`settings.languages.${value}`), LANGUAGE_AUTONYMS[value])
+                )}
                 value={dataLanguage}
                 onChange={(value) => useSettingsStore.save({ dataLanguage: value })}
             />
             <OptionRow
                 icon={GlobalIcon}
                 title={t('settings.region')}
-                options={REGIONS.map((value) => ({ value, label: t(`common.regionNames.${value}`) }))}
+                options={REGIONS.map((value) =>
+                    createOption(value, t(`common.regions.${value}`), t(`common.regionNames.${value}`))
+                )}
                 value={region}
                 onChange={(value) => useSettingsStore.save({ region: value })}
             />
