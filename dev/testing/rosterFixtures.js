@@ -1,41 +1,10 @@
-import { DEFAULT_RESETS, getWeek } from 'domain/week';
+import { buildVaultCharacter } from 'dev/testing/vaultFixtures';
 
-const THRESHOLDS = { raid: [2, 4, 6], dungeons: [1, 4, 8], world: [2, 4, 8] };
+const MAX_LEVEL = 90;
 
-export const MAX_LEVEL = 90;
-
-function createVaultRow(rowName, count) {
-    const nextThreshold = THRESHOLDS[rowName].find((threshold) => threshold > count) ?? count;
-    return {
-        count,
-        observedCount: count,
-        remainingCount: nextThreshold - count,
-        accuracy: 'exact',
-        slots: THRESHOLDS[rowName].map((threshold) => ({ threshold, isUnlocked: count >= threshold })),
-        activities: []
-    };
-}
-
-/** Returns an EU vault of the current week with these activity counts. */
-export function createVaultStatus({ raid = 0, dungeons = 0, world = 0 } = {}) {
-    const { weekStart, nextReset } = getWeek(DEFAULT_RESETS.eu, Date.now());
-    const rows = {
-        raid: createVaultRow('raid', raid),
-        dungeons: createVaultRow('dungeons', dungeons),
-        world: createVaultRow('world', world)
-    };
-    return {
-        characterId: 'eu-draenor-emberlyn',
-        weekStart,
-        weekEnd: nextReset,
-        raidKills: raid,
-        dungeonRuns: Array(dungeons).fill(10),
-        worldActivities: world,
-        slotsUnlocked: Object.values(rows).flatMap((row) => row.slots.filter((slot) => slot.isUnlocked)).length,
-        lastLogoutAt: weekStart,
-        rows,
-        history: []
-    };
+/** Returns an EU vault of the current week with `{raid, dungeons, world}` activities. */
+export function createVaultStatus(counts) {
+    return buildVaultCharacter('Emberlyn', counts).vault;
 }
 
 /** Returns a roster row: by default an available mage at the level cap, without a vault. */

@@ -6,7 +6,7 @@ import { useServices } from 'stores/services';
 import { useSession } from 'stores/session';
 import { useRegion } from 'stores/settings';
 
-const useLiveStore = create(() => ({ isConnected: false, pushToken: null }));
+const useLiveStore = create(() => ({ pushToken: null }));
 
 const listeners = new Set();
 
@@ -26,13 +26,7 @@ export function useLiveConnection() {
         return openLiveSocket({
             apiUrl,
             subscription: { accessToken, pushToken, region },
-            onEvent(event) {
-                if (event.type === 'ready') {
-                    useLiveStore.setState({ isConnected: true });
-                }
-                listeners.forEach((listener) => listener(event));
-            },
-            onDisconnect: () => useLiveStore.setState({ isConnected: false })
+            onEvent: (event) => listeners.forEach((listener) => listener(event))
         });
     }, [accessToken, apiUrl, isOnline, pushToken, region]);
 }
@@ -56,11 +50,6 @@ export function subscribeToLiveEvent(type, listener) {
 export function useLiveEvent(type, listener) {
     const onEvent = useEffectEvent(listener);
     useEffect(() => subscribeToLiveEvent(type, (data) => onEvent(data)), [type]);
-}
-
-/** Returns whether server events are arriving. */
-export function useIsLiveConnected() {
-    return useLiveStore((state) => state.isConnected);
 }
 
 /** Adds the events of this device's `pushToken` to the socket, or removes them for null. */

@@ -8,10 +8,9 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
  * @param {string} options.apiUrl
  * @param {{accessToken?: string, pushToken?: string, region: string}} options.subscription The first message.
  * @param {(event: {type: string, data?: unknown}) => void} options.onEvent
- * @param {() => void} options.onDisconnect
  * @returns {() => void}
  */
-export function openLiveSocket({ apiUrl, subscription, onEvent, onDisconnect }) {
+export function openLiveSocket({ apiUrl, subscription, onEvent }) {
     let socket;
     let reconnectTimer;
     let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
@@ -24,7 +23,6 @@ export function openLiveSocket({ apiUrl, subscription, onEvent, onDisconnect }) 
             onEvent(JSON.parse(message.data));
         };
         socket.onclose = () => {
-            onDisconnect();
             // The jitter keeps all clients from reconnecting at once after a server restart.
             reconnectTimer = setTimeout(connect, reconnectDelayMs * (1 + Math.random() / 2));
             reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
@@ -36,6 +34,5 @@ export function openLiveSocket({ apiUrl, subscription, onEvent, onDisconnect }) 
         clearTimeout(reconnectTimer);
         Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
         socket.close();
-        onDisconnect();
     };
 }

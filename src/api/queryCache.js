@@ -1,10 +1,7 @@
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
-import { DAY_MS, MINUTE_MS } from 'domain/time';
-
-/** The publisher's terms allow keeping its data for 30 days without a refresh. */
-const RETENTION_MS = 30 * DAY_MS;
+import { MINUTE_MS, RETENTION_MS } from 'domain/time';
 
 /** Change it when a response changes shape incompatibly. Entries with another version are discarded. */
 const CACHE_VERSION = '1';

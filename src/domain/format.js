@@ -42,6 +42,8 @@ export function createFormatter(language, t) {
         formatWeekdayTime: (time) => formatPattern(time, 'weekdayTime'),
         /** "24 March" */
         formatDate: (time) => formatPattern(time, 'date'),
+        /** "24 Mar" */
+        formatShortDate: (time) => formatPattern(time, 'shortDate'),
         /** "24 Mar 05:00" */
         formatDateTime: (time) => formatPattern(time, 'dateTime'),
 

@@ -2,3 +2,6 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+/** The publisher's terms allow keeping its data for 30 days without a refresh. */
+export const RETENTION_MS = 30 * DAY_MS;

@@ -15,8 +15,7 @@ beforeEach(async () => {
     closeSocket = openLiveSocket({
         apiUrl: 'http://api.test',
         subscription: SUBSCRIPTION,
-        onEvent: (event) => events.push(event),
-        onDisconnect: () => {}
+        onEvent: (event) => events.push(event)
     });
     await jest.runAllTimersAsync();
 });
