@@ -33,6 +33,14 @@ func main() {
 }
 
 func run(ctx context.Context, arguments []string, environment map[string]string, output io.Writer) error {
+	execute := serve
+	if len(arguments) > 0 {
+		check, err := parseCheckCommand(arguments, output)
+		if err != nil {
+			return err
+		}
+		execute = check.run
+	}
 	settings, err := config.Load(environment)
 	if err != nil {
 		return err
@@ -45,7 +53,7 @@ func run(ctx context.Context, arguments []string, environment map[string]string,
 		return err
 	}
 	defer app.Close()
-	return serve(ctx, app)
+	return execute(ctx, app)
 }
 
 func serve(ctx context.Context, app *application.Application) error {

@@ -2,9 +2,6 @@ package standin
 
 import "ninefold/server/internal/game"
 
-// characterDetailState is empty, because gear, stats and Forever's resources all follow from a Character.
-type characterDetailState struct{}
-
 func (s *Server) registerCharacterDetailRoutes() {
 	s.handleCharacter(game.LineRetail, "/equipment", serveRetailEquipment)
 	s.handleCharacter(game.LineRetail, "/statistics", serveRetailStatistics)

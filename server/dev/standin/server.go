@@ -43,14 +43,12 @@ type Server struct {
 	pictures           pictureState
 
 	// mutex guards the fixtures. API handlers run under its read lock; a method that changes fixtures locks it.
-	mutex            sync.RWMutex
-	gameData         gameDataState
-	characters       characterState
-	characterDetails characterDetailState
-	vault            vaultState
-	talents          talentState
-	token            tokenState
-	auctions         auctionState
+	mutex      sync.RWMutex
+	gameData   gameDataState
+	characters characterState
+	talents    talentState
+	token      tokenState
+	auctions   auctionState
 }
 
 // New returns a Server with the default fixtures.
@@ -69,7 +67,6 @@ func New(options Options) *Server {
 	s.registerGameDataRoutes()
 	s.registerCharacterRoutes()
 	s.registerCharacterDetailRoutes()
-	s.registerVaultRoutes()
 	s.registerTalentRoutes()
 	s.registerTokenRoutes()
 	s.registerAuctionRoutes()

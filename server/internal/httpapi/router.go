@@ -36,11 +36,7 @@ type Handlers struct {
 	TalentHandler
 	TokenHandler
 	AuctionHandler
-	pendingHandlers
 }
-
-// pendingHandlers is a SEAM.
-type pendingHandlers struct{ StrictServerInterface }
 
 // Options are the dependencies of the router.
 type Options struct {
