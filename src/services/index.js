@@ -5,7 +5,7 @@ import { clipboard } from './clipboard';
 import { device } from './device';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
-import { secureStorage } from './secureStorage';
+import { createSecureStorage } from './secureStorage';
 import { SignInWebView } from './SignInWebView';
 
 /** @typedef {ReturnType<typeof createNativeServices>} Services */
@@ -24,7 +24,7 @@ export function createNativeServices() {
         device,
         network: createNetwork(),
         notifications: createNotifications(storage),
-        secureStorage,
+        secureStorage: createSecureStorage(storage),
         SignInView: SignInWebView,
         storage
     };

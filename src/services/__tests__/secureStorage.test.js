@@ -1,5 +1,6 @@
 import { getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain';
-import { secureStorage } from 'services/secureStorage';
+import { createStorage } from 'dev/services/storage';
+import { createSecureStorage } from 'services/secureStorage';
 
 jest.mock('react-native-keychain', () => ({
     ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
@@ -9,9 +10,18 @@ jest.mock('react-native-keychain', () => ({
     setGenericPassword: jest.fn()
 }));
 
-test('saves a value that this device can read while it is locked', async () => {
-    setGenericPassword.mockResolvedValue({ service: 'session' });
+let secureStorage;
 
+beforeEach(() => {
+    const passwords = new Map();
+    setGenericPassword.mockImplementation(async (_username, password, { service }) => passwords.set(service, password));
+    getGenericPassword.mockImplementation(
+        async ({ service }) => passwords.has(service) && { password: passwords.get(service) }
+    );
+    secureStorage = createSecureStorage(createStorage());
+});
+
+test('saves a value that this device can read while it is locked', async () => {
     await secureStorage.setItem('session', 'secret');
 
     expect(setGenericPassword).toHaveBeenCalledWith('session', 'secret', {
@@ -28,12 +38,20 @@ test('rejects when the keychain does not save', async () => {
 });
 
 test('reads the value of a key', async () => {
-    getGenericPassword.mockImplementation(async ({ service }) => ({ password: `secret of ${service}` }));
+    await secureStorage.setItem('session', 'secret');
+    await secureStorage.setItem('pushToken', 'other secret');
 
-    expect(await secureStorage.getItem('session')).toBe('secret of session');
+    expect(await secureStorage.getItem('session')).toBe('secret');
 });
 
-test('reads a missing key as null', async () => {
+test('ignores a value from an earlier installation', async () => {
+    await secureStorage.setItem('session', 'secret');
+
+    expect(await createSecureStorage(createStorage()).getItem('session')).toBeNull();
+});
+
+test('reads null when a restored backup has the marker but not the value', async () => {
+    await secureStorage.setItem('session', 'secret');
     getGenericPassword.mockResolvedValue(false);
 
     expect(await secureStorage.getItem('session')).toBeNull();
