@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from 'api/client';
 import { useApiCache, useApiQuery } from 'api/queries';
-import { MINUTE_MS } from 'domain/time';
 import { useSessionStore } from 'stores/session';
 import { useSettingsStore } from 'stores/settings';
 
 const EMAIL_PATH = '/alert-email';
-const EMAIL_STALE_TIME_MS = MINUTE_MS;
+
+/** The player can unsubscribe from a mail and then return to the app. */
+const EMAIL_STALE_TIME_MS = 0;
 
 /** The limit on confirmation mails lasts an hour, so a retry within seconds cannot succeed. */
 const WITHOUT_RETRIES = { 'axios-retry': { retries: 0 } };

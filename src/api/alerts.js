@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useApi } from 'api/client';
 import { usePushGateway } from 'api/pushGateway';
 import { useApiCache, useApiQuery } from 'api/queries';
-import { MINUTE_MS } from 'domain/time';
 
 /** @typedef {import('api/schema').components['schemas']['PriceAlert']} PriceAlert */
 
 export const ALERTS_PATH = '/alerts';
-const ALERTS_STALE_TIME_MS = MINUTE_MS;
+
+/** An alert can fire at any time, also while the app is closed, so a stored list is always reloaded. */
+const ALERTS_STALE_TIME_MS = 0;
 
 /** Reads `{alerts}` for the account and the region. */
 export function useAlerts() {

@@ -2,13 +2,14 @@ import { useEffect } from 'react';
 import { useApi } from 'api/client';
 import { useLiveEvent } from 'api/live';
 import { useApiCache, useApiQuery } from 'api/queries';
-import { MINUTE_MS } from 'domain/time';
 import { useRegion } from 'stores/settings';
 import { getSyncedUntil, recordPrice, recordServerHistory } from 'stores/tokenHistory';
 
 const PRICE_PATH = '/token';
 const HISTORY_PATH = '/token/history';
-const PRICE_STALE_TIME_MS = MINUTE_MS;
+
+/** Live events arrive only while the tab is mounted, so it reloads when it mounts or the app returns. */
+const PRICE_STALE_TIME_MS = 0;
 
 /** Reads the region's latest token price, keeps it current through live events, and records it on the device. */
 export function useTokenPrice() {

@@ -27,12 +27,12 @@ type emailFixture struct {
 	mailbox *mailbox.Mailbox
 }
 
-func startServerWithMail(t *testing.T) emailFixture {
+func startServerWithMail(t *testing.T, settings ...map[string]string) emailFixture {
 	t.Helper()
 	receiver, err := mailbox.Start(slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	t.Cleanup(receiver.Close)
-	server, player := startServer(t, receiver.GetSettings())
+	server, player := startServer(t, append([]map[string]string{receiver.GetSettings()}, settings...)...)
 	return emailFixture{t: t, server: server, player: player, mailbox: receiver}
 }
 
@@ -102,7 +102,7 @@ func TestAlertMail_FollowsALanguageChange(t *testing.T) {
 
 	reportPrice(f.server, lowPriceCopper)
 
-	require.Equal(t, "EU WoW 토큰이 200,000골드 이하로 내렸습니다", f.getLastMessage().Subject)
+	require.Equal(t, "유럽 WoW 토큰이 200,000골드 이하로 내렸습니다", f.getLastMessage().Subject)
 }
 
 func TestAlertMail_IsNotSentToAnUnconfirmedAddress(t *testing.T) {
@@ -221,4 +221,12 @@ func TestUnsubscribeLink_DeletesTheAddressWhenPosted(t *testing.T) {
 
 	requireStatus(t, http.StatusOK, response)
 	require.Equal(t, notification.StatusNone, f.getStatus())
+}
+
+func TestMail_IsNotSentInPlainTextWithTheDefaultSecurity(t *testing.T) {
+	f := startServerWithMail(t, map[string]string{"SMTP_SECURITY": ""})
+
+	sendAddress(f.player, playerAddress, "en").RequireProblem(http.StatusServiceUnavailable, "email_not_sent")
+
+	require.Empty(t, f.mailbox.ListMessages(playerAddress))
 }

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"embed"
 	htmltemplate "html/template"
-	"strings"
 	texttemplate "text/template"
 
 	"golang.org/x/text/language"
@@ -51,7 +50,7 @@ func getConfirmationContent(lang notification.Language, code string) content {
 
 func getAlertContent(lang notification.Language, event alert.Event) content {
 	text := translations[lang]
-	heading := printer.Sprintf(text.AlertHeadings[event.Direction], strings.ToUpper(string(event.Region)), event.TargetGold)
+	heading := printer.Sprintf(text.AlertHeadings[event.Direction], text.RegionNames[event.Region], event.TargetGold)
 	return content{
 		Language:  lang,
 		Strings:   text,

@@ -2,6 +2,7 @@ package mail
 
 import (
 	"ninefold/server/internal/alert"
+	"ninefold/server/internal/game"
 	"ninefold/server/internal/notification"
 )
 
@@ -10,6 +11,7 @@ type translation struct {
 	CodeSubject           string
 	CodeHeading           string
 	CodeParagraph         string
+	RegionNames           map[game.Region]string
 	AlertHeadings         map[alert.Direction]string
 	AlertPrice            string
 	AlertParagraph        string
@@ -27,6 +29,7 @@ var translations = map[notification.Language]translation{
 		CodeHeading: "Confirm your address",
 		CodeParagraph: "Enter this code in Ninefold to get token alerts by email. It works for %d minutes. " +
 			"If you didn't ask for it, you can ignore this mail.",
+		RegionNames: map[game.Region]string{"us": "US", "eu": "EU", "kr": "KR", "tw": "TW"},
 		AlertHeadings: map[alert.Direction]string{
 			alert.DirectionAbove: "The %s WoW Token rose above %d gold",
 			alert.DirectionBelow: "The %s WoW Token fell below %d gold",
@@ -45,6 +48,7 @@ var translations = map[notification.Language]translation{
 		CodeHeading: "이메일 주소를 인증해 주세요",
 		CodeParagraph: "토큰 알림을 이메일로 받으려면 Ninefold에 이 코드를 입력하세요. 코드는 %d분 동안 유효합니다. " +
 			"요청한 적이 없다면 이 메일은 무시하셔도 됩니다.",
+		RegionNames: map[game.Region]string{"us": "북미", "eu": "유럽", "kr": "한국", "tw": "대만"},
 		AlertHeadings: map[alert.Direction]string{
 			alert.DirectionAbove: "%s WoW 토큰이 %d골드 이상으로 올랐습니다",
 			alert.DirectionBelow: "%s WoW 토큰이 %d골드 이하로 내렸습니다",

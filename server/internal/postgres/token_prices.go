@@ -18,7 +18,7 @@ type TokenPriceStore struct {
 	Pool *pgxpool.Pool
 }
 
-const selectLatestTokenPrice = `
+const selectLatestPrice = `
 	SELECT region, price_copper, updated_at FROM token_prices WHERE region = $1 ORDER BY updated_at DESC LIMIT 1`
 
 // RecordPrice stores a newer snapshot and fires the alerts that it crosses, in one transaction.
@@ -30,7 +30,7 @@ func (s *TokenPriceStore) RecordPrice(ctx context.Context, snapshot tokenprice.S
 		if err != nil {
 			return err
 		}
-		rows, _ := tx.Query(ctx, selectLatestTokenPrice, snapshot.Region)
+		rows, _ := tx.Query(ctx, selectLatestPrice, snapshot.Region)
 		previous, err := pgx.CollectOneRow(rows, scanTokenPrice)
 		isFirst := errors.Is(err, pgx.ErrNoRows)
 		if err != nil && !isFirst {
@@ -83,7 +83,7 @@ func fireAlerts(
 
 // FindLatestPrice returns the region's newest snapshot, or tokenprice.ErrUnknown.
 func (s *TokenPriceStore) FindLatestPrice(ctx context.Context, region game.Region) (tokenprice.Snapshot, error) {
-	rows, _ := s.Pool.Query(ctx, selectLatestTokenPrice, region)
+	rows, _ := s.Pool.Query(ctx, selectLatestPrice, region)
 	snapshot, err := pgx.CollectOneRow(rows, scanTokenPrice)
 	return snapshot, replaceNoRows(err, tokenprice.ErrUnknown)
 }

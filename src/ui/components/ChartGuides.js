@@ -5,6 +5,8 @@ import { Text } from 'ui/primitives/Text';
 import { groupAdjacentLines } from 'ui/components/chartGeometry';
 
 const LABEL_HEIGHT = 16;
+const EXTREME_LABEL_WIDTH = 84;
+const EXTREME_LABEL_GAP = 4;
 
 /**
  * What LineChart draws over its line: the low, the high, the reference lines and the selected or last point.
@@ -19,6 +21,9 @@ const LABEL_HEIGHT = 16;
 export function ChartGuides({ layout, selectedPoint, highLabel, lowLabel, formatReferences, color }) {
     const { width, height, points, high, low, referenceLines } = layout;
     const marker = selectedPoint ?? points[points.length - 1];
+    const highLabelTop = high.y - EXTREME_LABEL_GAP - LABEL_HEIGHT;
+    const lowLabelTop = low.y + EXTREME_LABEL_GAP;
+    const isCrossingLabel = (y) => [highLabelTop, lowLabelTop].some((top) => y >= top && y <= top + LABEL_HEIGHT);
 
     return (
         <View style={StyleSheet.absoluteFill}>
@@ -29,7 +34,7 @@ export function ChartGuides({ layout, selectedPoint, highLabel, lowLabel, format
                     <Line
                         key={index}
                         x1={0}
-                        x2={width}
+                        x2={isCrossingLabel(y) ? width - EXTREME_LABEL_WIDTH : width}
                         y1={y}
                         y2={y}
                         stroke={colors.accentPink}
@@ -45,8 +50,8 @@ export function ChartGuides({ layout, selectedPoint, highLabel, lowLabel, format
             </Svg>
             {high.value > low.value && (
                 <>
-                    <ExtremeLabel text={highLabel} bottom={height - high.y + 2} />
-                    <ExtremeLabel text={lowLabel} bottom={height - low.y - LABEL_HEIGHT - 2} />
+                    <ExtremeLabel text={highLabel} top={highLabelTop} />
+                    <ExtremeLabel text={lowLabel} top={lowLabelTop} />
                 </>
             )}
             {groupAdjacentLines(referenceLines, LABEL_HEIGHT).map((group, index) => (
@@ -60,9 +65,9 @@ export function ChartGuides({ layout, selectedPoint, highLabel, lowLabel, format
     );
 }
 
-function ExtremeLabel({ text, bottom }) {
+function ExtremeLabel({ text, top }) {
     return (
-        <Text variant='micro' color={colors.textSecondary} style={[styles.extremeLabel, { bottom }]}>
+        <Text variant='micro' color={colors.textSecondary} style={[styles.extremeLabel, { top }]}>
             {text}
         </Text>
     );

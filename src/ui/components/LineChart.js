@@ -19,7 +19,7 @@ const TICK_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
 const NO_REFERENCE_VALUES = [];
 
 /** The margins leave room for the labels above and below the line, and for the dot at its end. */
-const MARGIN = { top: 22, bottom: 22, right: 5 };
+const MARGIN = { top: 24, bottom: 20, right: 5 };
 
 /**
  * A line over time with its low and high. A finger on it selects the nearest point, which the parent displays.
@@ -46,7 +46,7 @@ export function LineChart({
     formatReferences,
     onSelect,
     color = colors.accent,
-    height = 148
+    height = 140
 }) {
     const [width, setWidth] = useState(0);
     const [selectedTime, setSelectedTime] = useState(null);

@@ -1,7 +1,7 @@
 /** @typedef {{time: number, value: number}} ChartPoint */
 
-/** A reference line widens the value range only if it is within this fraction of the nearest plotted value. */
-const REFERENCE_REACH = 0.15;
+/** A reference value widens the value range by at most that range's own size, or by this fraction of the low. */
+const MIN_REFERENCE_MARGIN = 0.03;
 
 /**
  * Maps a range of values linearly onto a range of pixels. A range of zero length maps to the middle.
@@ -31,7 +31,8 @@ export function getExtent(values) {
  * @param {number[]} referenceValues
  */
 export function getValueDomain([low, high], referenceValues) {
-    const isNear = (value) => value >= low * (1 - REFERENCE_REACH) && value <= high * (1 + REFERENCE_REACH);
+    const margin = Math.max(high - low, low * MIN_REFERENCE_MARGIN);
+    const isNear = (value) => value >= low - margin && value <= high + margin;
     return getExtent([low, high, ...referenceValues.filter(isNear)]);
 }
 

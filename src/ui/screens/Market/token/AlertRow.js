@@ -75,16 +75,19 @@ export function AlertRow({ alert, priceCopper, isEditable, isActivating, onEdit,
     );
 }
 
-/** Takes the place of the list while the region has no alert. */
-export function EmptyAlertRow() {
-    const { t } = useTranslation();
+/**
+ * Replaces the list while there is no alert.
+ *
+ * @param {{title: string, message: string}} props
+ */
+export function EmptyAlertRow({ title, message }) {
     return (
         <CardRow isFirst isLast>
             <Icon icon={BellIcon} color={colors.accentPink} />
             <View style={styles.titles}>
-                <Text weight='medium'>{t('market.alerts.emptyTitle')}</Text>
+                <Text weight='medium'>{title}</Text>
                 <Text variant='caption' color={colors.textSecondary}>
-                    {t('market.alerts.emptyMessage')}
+                    {message}
                 </Text>
             </View>
         </CardRow>
@@ -114,9 +117,10 @@ function useAlertDetail(alert, priceCopper) {
     if (alert.state === 'disabled' || priceCopper === undefined) {
         return null;
     }
+    const distance = getTargetDistance(alert, priceCopper);
     return isTargetReached(alert, priceCopper)
         ? t('market.alerts.waiting')
-        : t('market.alerts.distance', { percent: formatPercent(getTargetDistance(alert, priceCopper)) });
+        : t('market.alerts.distance', { percent: formatPercent(distance, distance < 1 ? 1 : 0) });
 }
 
 const styles = StyleSheet.create({

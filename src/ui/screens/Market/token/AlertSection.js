@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { colors } from 'assets/theme';
 import { MAX_ALERTS_PER_REGION } from 'domain/alerts';
 import { useIsOnline } from 'stores/network';
+import { openSignIn, useSession } from 'stores/session';
 import { BottomSheet } from 'ui/components/BottomSheet';
 import { Button } from 'ui/components/Button';
 import { getRowPosition } from 'ui/components/CardRow';
@@ -17,12 +18,13 @@ import { EmailSection } from './EmailSection';
 import { useAlertList } from './useAlertList';
 
 /**
- * The signed-in player's alerts and the ways in which they arrive.
+ * The player's alerts and the ways in which they arrive. A guest gets the sign-in prompt.
  *
  * @param {{query: import('@tanstack/react-query').UseQueryResult, priceCopper?: number}} props
  */
 export function AlertSection({ query, priceCopper }) {
     const { t } = useTranslation();
+    const isGuest = useSession() === null;
     const alerts = query.data?.alerts;
     return (
         <>
@@ -30,10 +32,33 @@ export function AlertSection({ query, priceCopper }) {
                 title={t('market.alerts.title')}
                 detail={alerts && t('market.alerts.count', { used: alerts.length, limit: MAX_ALERTS_PER_REGION })}
             />
-            {alerts ? (
-                <AlertList alerts={alerts} priceCopper={priceCopper} />
-            ) : (
-                <QueryPlaceholder compact query={query} skeleton={<SkeletonRows count={2} />} />
+            {isGuest && <SignInPrompt />}
+            {alerts && <AlertList alerts={alerts} priceCopper={priceCopper} />}
+            {!isGuest && !alerts && <QueryPlaceholder compact query={query} skeleton={<SkeletonRows count={2} />} />}
+        </>
+    );
+}
+
+/** It has the layout of the empty list, which keeps the button on a small screen. GuestPrompt is too tall for that. */
+function SignInPrompt() {
+    const { t } = useTranslation();
+    return (
+        <>
+            <EmptyAlertRow title={t('market.alerts.guestTitle')} message={t('market.alerts.guestMessage')} />
+            <OnlineButton label={t('common.signIn')} offlineMessage={t('common.signInOffline')} onPress={openSignIn} />
+        </>
+    );
+}
+
+function OnlineButton({ label, offlineMessage, onPress }) {
+    const isOnline = useIsOnline();
+    return (
+        <>
+            <Button label={label} onPress={onPress} disabled={!isOnline} />
+            {!isOnline && (
+                <Text variant='caption' color={colors.warning} align='center'>
+                    {offlineMessage}
+                </Text>
             )}
         </>
     );
@@ -48,7 +73,9 @@ function AlertList({ alerts, priceCopper }) {
         <>
             <NotificationsOffBanner />
             <View>
-                {alerts.length === 0 && <EmptyAlertRow />}
+                {alerts.length === 0 && (
+                    <EmptyAlertRow title={t('market.alerts.emptyTitle')} message={t('market.alerts.emptyMessage')} />
+                )}
                 {alerts.map((alert, index) => (
                     <AlertRow
                         key={alert.id}
@@ -62,12 +89,11 @@ function AlertList({ alerts, priceCopper }) {
                     />
                 ))}
             </View>
-            <Button label={t('market.alerts.add')} onPress={list.openNewAlert} disabled={!isOnline} />
-            {!isOnline && (
-                <Text variant='caption' color={colors.warning} align='center'>
-                    {t('market.alerts.offline')}
-                </Text>
-            )}
+            <OnlineButton
+                label={t('market.alerts.add')}
+                offlineMessage={t('market.alerts.offline')}
+                onPress={list.openNewAlert}
+            />
             <EmailSection />
             <Text variant='caption' color={colors.textSecondary} align='center'>
                 {t('market.notifications.delayNote')}

@@ -29,6 +29,7 @@ export function PriceCard({ snapshot, alerts }) {
         [entries, rangeName, snapshot]
     );
     const change = useMemo(() => getDailyChange(entries, snapshot), [entries, snapshot]);
+    const hasHistory = entries.some(([time]) => time < snapshot.updatedAt);
     const amount = formatNumber(splitCopper(selectedPoint?.value ?? snapshot.priceCopper).gold);
 
     return (
@@ -60,22 +61,23 @@ export function PriceCard({ snapshot, alerts }) {
                 )}
             </View>
             <PriceChart points={points} alerts={alerts} onSelect={setSelectedPoint} />
-            {points.length === 1 && (
+            {hasHistory ? (
+                <SegmentedControl
+                    stretch
+                    label={t('market.chart.rangeLabel')}
+                    options={Object.keys(HISTORY_RANGES).map((name) => ({
+                        value: name,
+                        label: t(`market.chart.ranges.${name}`)
+                    }))}
+                    value={rangeName}
+                    onChange={setRangeName}
+                    style={styles.ranges}
+                />
+            ) : (
                 <Text variant='caption' color={colors.textSecondary} align='center' style={styles.note}>
                     {t('market.chart.firstPoint')}
                 </Text>
             )}
-            <SegmentedControl
-                stretch
-                label={t('market.chart.rangeLabel')}
-                options={Object.keys(HISTORY_RANGES).map((name) => ({
-                    value: name,
-                    label: t(`market.chart.ranges.${name}`)
-                }))}
-                value={rangeName}
-                onChange={setRangeName}
-                style={styles.ranges}
-            />
         </Card>
     );
 }
@@ -92,6 +94,6 @@ const styles = StyleSheet.create({
     price: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     // The badge keeps its space, so the chart does not move under the finger.
     invisible: { opacity: 0 },
-    note: { marginTop: spacing.sm },
+    note: { marginVertical: spacing.sm },
     ranges: { marginTop: spacing.xs }
 });

@@ -7,7 +7,7 @@ export function PriceCardSkeleton() {
         <>
             <Skeleton width='50%' height={12} />
             <Skeleton width='55%' height={34} />
-            <Skeleton height={154} radius={radii.md} />
+            <Skeleton height={146} radius={radii.md} />
             <Skeleton height={32} radius={radii.pill} />
         </>
     );

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useSession } from 'stores/session';
 import { Card } from 'ui/components/Card';
 import { EmptyState } from 'ui/components/EmptyState';
 import { ScreenScrollView } from 'ui/components/ScreenScrollView';
-import { GuestPrompt } from 'ui/widgets/GuestPrompt';
 import { QueryBanner } from 'ui/widgets/QueryBanner';
 import { QueryPlaceholder } from 'ui/widgets/QueryView';
 import { AlertSection } from './AlertSection';
@@ -13,8 +11,6 @@ import { useTokenTab } from './useTokenTab';
 
 /** The token's price and history, and the player's alerts. */
 export function TokenTab() {
-    const { t } = useTranslation();
-    const isGuest = useSession() === null;
     const { priceQuery, alertsQuery, bannerQuery, isRefreshing, refreshQueries } = useTokenTab();
 
     return (
@@ -25,16 +21,7 @@ export function TokenTab() {
             ) : (
                 <PricePlaceholder query={priceQuery} />
             )}
-            {isGuest ? (
-                <GuestPrompt
-                    compact
-                    glyph='ringing-bell'
-                    title={t('market.alerts.guestTitle')}
-                    message={t('market.alerts.guestMessage')}
-                />
-            ) : (
-                <AlertSection query={alertsQuery} priceCopper={priceQuery.data?.priceCopper} />
-            )}
+            <AlertSection query={alertsQuery} priceCopper={priceQuery.data?.priceCopper} />
         </ScreenScrollView>
     );
 }
