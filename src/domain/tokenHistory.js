@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from 'domain/time';
+import { DAY_MS, HOUR_MS, RETENTION_MS } from 'domain/time';
 
 /** @typedef {import('api/schema').components['schemas']['TokenSnapshot']} TokenSnapshot */
 /** @typedef {[time: number, priceCopper: number]} PriceEntry A snapshot in the compact form that the device stores. */
@@ -16,7 +16,7 @@ export const HISTORY_RANGES = { day: DAY_MS, week: 7 * DAY_MS, month: 30 * DAY_M
 export function mergeHistory(entries, snapshots, now) {
     const pricesByTime = new Map(entries);
     snapshots.forEach(({ updatedAt, priceCopper }) => pricesByTime.set(updatedAt, priceCopper));
-    return [...pricesByTime].filter(([time]) => time >= now - HISTORY_RANGES.month).sort(([a], [b]) => a - b);
+    return [...pricesByTime].filter(([time]) => time >= now - RETENTION_MS).sort(([a], [b]) => a - b);
 }
 
 /**

@@ -54,8 +54,8 @@ func (s *TokenPriceStore) RecordPrice(ctx context.Context, snapshot tokenprice.S
 }
 
 // fireAlerts triggers the active alerts in crossing, and writes one outbox row for each of their accounts' devices
-// and confirmed addresses. FOR KEY SHARE skips a device or an address that is being deleted, whose foreign key would
-// otherwise fail the transaction.
+// and confirmed addresses. LATERAL makes those index lookups, where a join would scan every device. FOR KEY SHARE
+// skips a device or an address that is being deleted, whose foreign key would otherwise fail the transaction.
 func fireAlerts(
 	ctx context.Context, tx pgx.Tx, snapshot tokenprice.Snapshot, crossing alert.Crossing, now time.Time,
 ) error {
@@ -70,13 +70,14 @@ func fireAlerts(
 			RETURNING id, account_id
 		), device_outbox AS (
 			INSERT INTO device_deliveries (device_id, event_id)
-			SELECT devices.id, events.id FROM events JOIN devices USING (account_id)
-			FOR KEY SHARE OF devices
+			SELECT device.id, events.id FROM events,
+				LATERAL (SELECT id FROM devices WHERE account_id = events.account_id FOR KEY SHARE) AS device
 		)
 		INSERT INTO mail_deliveries (event_id, account_id, next_attempt_at)
-		SELECT events.id, account_id, $6 FROM events JOIN email_subscriptions USING (account_id)
-		WHERE is_confirmed
-		FOR KEY SHARE OF email_subscriptions`,
+		SELECT id, account_id, $6 FROM events,
+			LATERAL (
+				SELECT FROM email_subscriptions WHERE account_id = events.account_id AND is_confirmed FOR KEY SHARE
+			) AS subscription`,
 		snapshot.Region, crossing.Direction, crossing.MinGold, crossing.MaxGold, snapshot.PriceCopper, now)
 	return err
 }
