@@ -87,6 +87,26 @@ test('loading, failed and offline', async ({ page, app, t, capture, control }) =
     await capture('offline-never-opened');
 });
 
+test('server failure and unavailable character', async ({ page, app, t, capture }) => {
+    const screen = createScreenDriver({ page, t });
+    await page.route('**/characters/*emberlyn?*', (route) => route.abort());
+    await page.route('**/characters/*thornhide?*', async (route) => {
+        const response = await route.fetch();
+        const { characterId, line } = await response.json();
+        await route.fulfill({ response, json: { characterId, line, status: 'unavailable' } });
+    });
+    await app.signIn('Spec account');
+
+    await screen.open('Emberlyn');
+    await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
+    await capture('overview-failed');
+    await screen.close();
+
+    await screen.open('Thornhide');
+    await expect(page.getByText(t('character.status.unavailable.message'))).toBeVisible();
+    await capture('unavailable');
+});
+
 test('empty and missing', async ({ page, app, t, capture, control }) => {
     const screen = createScreenDriver({ page, t });
     await control('characters/add', {
@@ -99,6 +119,7 @@ test('empty and missing', async ({ page, app, t, capture, control }) => {
                 itemLevel: 14,
                 missingResources: ['/equipment', '/character-media']
             },
+            { name: 'Tidewyn', level: 80, classId: 7, specId: 264, itemLevel: 190, guild: 'The Long Vigil' },
             { name: 'Bankling', level: 3 },
             { name: 'Torga', surname: 'Redhoof', line: 'forever', rulesetId: 3, level: 23 }
         ]
@@ -112,6 +133,11 @@ test('empty and missing', async ({ page, app, t, capture, control }) => {
     await capture('mythic-plus-no-runs');
     await screen.selectTab('gear');
     await capture('gear-missing');
+    await screen.close();
+
+    await screen.open('Tidewyn');
+    await screen.waitUntilLoaded();
+    await capture('overview-leveling');
     await screen.close();
 
     await screen.open('Bankling');

@@ -125,13 +125,15 @@ func serveForeverTree(r *apiRequest) any {
 func buildForeverTooltip(r *apiRequest, node foreverNode, rank int) object {
 	locale := cmp.Or(r.locale, game.LocaleEnglish)
 	name := talentfixture.FormatTalentName(locale, node.id)
-	return object{
-		"talent": object{"id": node.getTalentID(), "name": name},
-		"spell_tooltip": object{
-			"spell":       object{"id": node.id, "name": name},
-			"description": talentfixture.FormatTalentDescription(locale, node.maxRank == 1, node.id, rank),
-		},
+	isAbility := node.maxRank == 1
+	tooltip := object{
+		"spell":       object{"id": node.id, "name": name},
+		"description": talentfixture.FormatTalentDescription(locale, isAbility, node.id, rank),
 	}
+	if isAbility {
+		tooltip["cooldown"] = r.localize(newText("2 min cooldown", "2 Min. Abklingzeit", "재사용 대기시간 2분"))
+	}
+	return object{"talent": object{"id": node.getTalentID(), "name": name}, "spell_tooltip": tooltip}
 }
 
 // serveForeverSpecializations spends one point a level from level 10: up to 31 in the first tree, then the second.

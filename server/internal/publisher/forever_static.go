@@ -88,6 +88,7 @@ func (c *Client) fetchForeverTree(
 		rowByNodeID[node.ID] = node.Row
 	}
 	for index, node := range nodes {
+		nodes[index].Kind = getForeverNodeKind(node.Talents[0])
 		nodes[index].PositionX = node.Column * talent.ColumnWidth
 		// The publisher lists some dependencies in both directions. A node never depends on a later row.
 		nodes[index].ParentIDs = slices.DeleteFunc(node.ParentIDs, func(id int) bool { return rowByNodeID[id] > node.Row })
@@ -95,6 +96,14 @@ func (c *Client) fetchForeverTree(
 	tree := talent.LayOutTree(nodes, nil)
 	tree.ID, tree.Name = specID, body.Name
 	return tree, nil
+}
+
+// getForeverNodeKind goes by the tooltip, because the publisher reports every Forever node as ACTIVE.
+func getForeverNodeKind(taught talent.Talent) talent.Kind {
+	if taught.PowerCost == "" && taught.Cooldown == "" && taught.Range == "" {
+		return talent.KindPassive
+	}
+	return talent.KindActive
 }
 
 func newForeverStaticRequest(region game.Region, locale game.Locale, path string) request {

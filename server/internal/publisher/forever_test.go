@@ -22,11 +22,36 @@ const (
 // newForeverSampleClient serves the recorded Forever character called name at foreverTestAddress.
 func newForeverSampleClient(t *testing.T, name string) *Client {
 	samples := map[string]string{}
-	for _, resource := range []string{"equipment", "statistics", "specializations", "professions", "pvp-summary", "reputations"} {
+	for _, resource := range []string{
+		"status", "equipment", "statistics", "specializations", "professions", "pvp-summary", "reputations",
+	} {
 		file := "market/forever/character_" + strings.ReplaceAll(resource, "-", "_") + "_" + name + ".json"
 		samples["/profile/wow/character/first-last/"+resource] = file
 	}
 	return newSampleClient(t, samples)
+}
+
+func TestFetchValidity_AcceptsTheRecordedForeverCharacters(t *testing.T) {
+	for _, name := range []string{recordedHunter, recordedWarrior, recordedPriest} {
+		t.Run(name, func(t *testing.T) {
+			actual, err := newForeverSampleClient(t, name).FetchValidity(t.Context(), foreverTestAddress)
+
+			require.NoError(t, err)
+			require.True(t, actual.Valid)
+			require.Positive(t, actual.PublisherID)
+		})
+	}
+}
+
+func TestFetchPortraitURL_FindsTheRecordedForeverWarriorsAvatar(t *testing.T) {
+	client := newSampleClient(t, map[string]string{
+		"/profile/wow/character/first-last/character-media": "market/forever/character_media_level32_warrior.json",
+	})
+
+	actual, err := client.FetchPortraitURL(t.Context(), foreverTestAddress)
+
+	require.NoError(t, err)
+	require.Regexp(t, `^https://.+-avatar\.jpg$`, actual)
 }
 
 func TestFetchEquipment_MapsTheRecordedForeverCharacters(t *testing.T) {
@@ -236,6 +261,17 @@ func TestFetchForeverTree_KeepsOnlyTheUpwardHalfOfARecordedMutualDependency(t *t
 
 	require.Equal(t, []int{104927}, actual[104928])
 	require.Empty(t, actual[104927])
+}
+
+func TestFetchForeverTree_TellsRecordedAbilitiesFromPassiveTalents(t *testing.T) {
+	var actual []string
+	for _, node := range fetchRecordedForeverTree(t, "talent_tree_1114_spec_613.json").Nodes {
+		if node.Kind == talent.KindActive {
+			actual = append(actual, node.Talents[0].Name)
+		}
+	}
+
+	require.Equal(t, []string{"Inner Focus", "Penance", "Power Infusion"}, actual)
 }
 
 func TestFetchForeverTrees_FindsTheRecordedClassInTheRecordedIndex(t *testing.T) {

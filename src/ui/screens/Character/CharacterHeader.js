@@ -13,6 +13,9 @@ import { Touchable } from 'ui/primitives/Touchable';
 import { CharacterIcon } from 'ui/widgets/CharacterIcon';
 import { getClassColor, getClassGlyph } from 'ui/widgets/classAppearance';
 
+/** The secondary text colour lacks contrast on the tint of a light class colour. */
+const SUBTITLE_COLOR = withAlpha(colors.text, 0.85);
+
 /**
  * The portrait, name and actions on a tint of the class colour. Its children are the tab pills.
  *
@@ -42,7 +45,7 @@ export function CharacterHeader({ character, onBack, onLoadTalents, children }) 
                     <Text variant='title' role='heading' numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
                         {character.name}
                     </Text>
-                    <Text variant='caption' color={colors.textSecondary} numberOfLines={2}>
+                    <Text variant='caption' color={SUBTITLE_COLOR} numberOfLines={2}>
                         {formatSubtitle(character, t)}
                     </Text>
                 </View>

@@ -3,6 +3,9 @@ import { colors, radii, spacing } from 'assets/theme';
 import { Card } from 'ui/components/Card';
 import { Text } from 'ui/primitives/Text';
 
+/** A longer value, such as the German name of a spec, is set smaller to fit its tile. */
+const LONG_VALUE_LENGTH = 10;
+
 /**
  * A tab's headline figure, with smaller figures in tiles beside it. Its children follow below.
  *
@@ -29,7 +32,9 @@ export function FigureCard({ label, value, color, tiles, children }) {
                         <Text
                             variant='heading'
                             color={tile.value === null ? colors.textSecondary : tile.color}
-                            numberOfLines={1}
+                            align='center'
+                            numberOfLines={2}
+                            style={tile.value?.length > LONG_VALUE_LENGTH && styles.longValue}
                         >
                             {tile.value ?? '–'}
                         </Text>
@@ -47,6 +52,7 @@ export function FigureCard({ label, value, color, tiles, children }) {
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
     figures: { flexDirection: 'row', gap: spacing.sm },
+    longValue: { fontSize: 14, lineHeight: 18 },
     headline: { flexGrow: 1, justifyContent: 'center' },
     tile: {
         minWidth: 76,

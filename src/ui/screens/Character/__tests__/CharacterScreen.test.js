@@ -18,7 +18,7 @@ describe('header', () => {
     it('shows the roster row before the detail arrives', async () => {
         await renderCharacter({ detail: neverAnswer });
 
-        expect(screen.getByText('Fire Mage · Draenor · item level 300')).toBeOnTheScreen();
+        expect(screen.getByText('Fire Mage · Draenor · 300 ilvl')).toBeOnTheScreen();
     });
 
     it('shows the level in place of a missing spec', async () => {
@@ -137,6 +137,17 @@ describe('refresh', () => {
         await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
         await waitFor(() => expect(server.getRequests('POST /characters/refresh')).toHaveLength(1));
+    });
+
+    it('keeps the data of a section that fails on a later request', async () => {
+        const { server } = await renderCharacter({ tab: 'gear', detail: createRetailDetail() });
+        await screen.findByText('Ember Crown');
+        server.routes[RETAIL_DETAIL_ROUTE] = createRetailDetail({ gear: { state: 'failed' } });
+
+        await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+        expect(await screen.findByText(/Couldn't refresh/)).toBeOnTheScreen();
+        expect(screen.getByText('Ember Crown')).toBeOnTheScreen();
     });
 
     it('loads the tabs again when the roster row reports a new logout', async () => {

@@ -86,7 +86,7 @@ function StatCell({ stat, name }) {
             <Text variant='heading'>
                 {value}
                 {stat.bonus > 0 && (
-                    <Text variant='micro' color={colors.positive}>{`  +${formatter.formatNumber(stat.bonus)}`}</Text>
+                    <Text variant='micro' color={colors.positive}>{` (+${formatter.formatNumber(stat.bonus)})`}</Text>
                 )}
             </Text>
             <Text variant='caption' color={colors.textSecondary}>

@@ -10,6 +10,24 @@ import { RowGroup } from 'ui/screens/Character/RowGroup';
 import { SectionView } from 'ui/screens/Character/SectionView';
 import { TabSkeleton } from 'ui/screens/Character/TabSkeleton';
 
+const DUNGEON_GLYPHS = [
+    'castle',
+    'temple-gate',
+    'eagle-emblem',
+    'crystal-ball',
+    'skull-crossed-bones',
+    'cave-entrance',
+    'tower-flag',
+    'vortex'
+];
+
+/** The publisher has no icon for a dungeon, so each of the season's dungeons takes a glyph in order of id. */
+function assignDungeonGlyphs({ bestRuns, weekRuns, unplayedDungeons }) {
+    const playedIds = [...bestRuns, ...weekRuns].map((run) => run.dungeonId);
+    const ids = [...new Set([...playedIds, ...unplayedDungeons.map((dungeon) => dungeon.id)])].sort((a, b) => a - b);
+    return new Map(ids.map((id, index) => [id, DUNGEON_GLYPHS[index % DUNGEON_GLYPHS.length]]));
+}
+
 /**
  * The season's rating, best runs and unplayed dungeons, and this week's runs.
  *
@@ -37,6 +55,7 @@ function SeasonRuns({ mythicPlus }) {
     const { weekStart } = useWeek();
     const { rating, bestRuns, unplayedDungeons } = mythicPlus;
     const { weekRuns, bestTimedLevel } = summarizeRuns(mythicPlus, weekStart);
+    const glyphs = assignDungeonGlyphs(mythicPlus);
 
     return (
         <>
@@ -59,19 +78,23 @@ function SeasonRuns({ mythicPlus }) {
                 title={t('character.mythicPlus.bestRuns')}
                 items={bestRuns}
                 getKey={(run) => run.dungeonId}
-                renderRow={(run, position) => <RunRow run={run} {...position} />}
+                renderRow={(run, position) => <RunRow run={run} glyph={glyphs.get(run.dungeonId)} {...position} />}
             />
             <RowGroup
                 title={t('character.mythicPlus.unplayed')}
                 items={unplayedDungeons}
                 getKey={(dungeon) => dungeon.id}
-                renderRow={(dungeon, position) => <UnplayedDungeonRow dungeon={dungeon} {...position} />}
+                renderRow={(dungeon, position) => (
+                    <UnplayedDungeonRow dungeon={dungeon} glyph={glyphs.get(dungeon.id)} {...position} />
+                )}
             />
             <RowGroup
                 title={t('character.mythicPlus.weekRuns')}
                 items={weekRuns}
                 getKey={(run) => run.completedAt}
-                renderRow={(run, position) => <RunRow run={run} showTime {...position} />}
+                renderRow={(run, position) => (
+                    <RunRow run={run} glyph={glyphs.get(run.dungeonId)} showTime {...position} />
+                )}
             />
             {weekRuns.length > 0 && (
                 <Text variant='caption' color={colors.textSecondary}>

@@ -8,33 +8,14 @@ import { Text } from 'ui/primitives/Text';
 import { rowStyles } from 'ui/screens/Character/rowStyles';
 import { GameIcon } from 'ui/widgets/GameIcon';
 
-/** The publisher has no icon for a dungeon, so its id selects one of these. */
-const DUNGEON_GLYPHS = [
-    'castle',
-    'crystal-ball',
-    'cave-entrance',
-    'eagle-emblem',
-    'octopus',
-    'temple-gate',
-    'skull-crossed-bones',
-    'tower-flag',
-    'vortex',
-    'dungeon-gate',
-    'magic-palm'
-];
-
 const ICON_SIZE = 40;
-
-function getDungeonGlyph(dungeonId) {
-    return DUNGEON_GLYPHS[dungeonId % DUNGEON_GLYPHS.length];
-}
 
 /**
  * One Mythic+ run. It also accepts the position props of CardRow.
  *
- * @param {{run: import('api/schema').components['schemas']['MplusRun'], showTime?: boolean}} props
+ * @param {{run: import('api/schema').components['schemas']['MplusRun'], glyph: string, showTime?: boolean}} props
  */
-export function RunRow({ run, showTime = false, ...position }) {
+export function RunRow({ run, glyph, showTime = false, ...position }) {
     const { t } = useTranslation();
     const { formatNumber, formatRecentTime } = useFormat();
     const name = run.dungeonName || t('character.mythicPlus.unknownDungeon');
@@ -45,7 +26,7 @@ export function RunRow({ run, showTime = false, ...position }) {
 
     return (
         <CardRow label={label} style={rowStyles.compact} {...position}>
-            <GameIcon glyph={getDungeonGlyph(run.dungeonId)} size={ICON_SIZE} />
+            <GameIcon glyph={glyph} size={ICON_SIZE} />
             <View style={rowStyles.texts}>
                 <Text weight='medium' numberOfLines={2}>
                     {name}
@@ -71,12 +52,12 @@ export function RunRow({ run, showTime = false, ...position }) {
 /**
  * A dungeon without a run this season. It also accepts the position props of CardRow.
  *
- * @param {{dungeon: {id: number, name: string}}} props
+ * @param {{dungeon: {id: number, name: string}, glyph: string}} props
  */
-export function UnplayedDungeonRow({ dungeon, ...position }) {
+export function UnplayedDungeonRow({ dungeon, glyph, ...position }) {
     return (
         <CardRow style={rowStyles.compact} {...position}>
-            <GameIcon glyph={getDungeonGlyph(dungeon.id)} color={colors.textSecondary} size={ICON_SIZE} />
+            <GameIcon glyph={glyph} color={colors.textSecondary} size={ICON_SIZE} />
             <Text weight='medium' color={colors.textSecondary} style={rowStyles.fill}>
                 {dungeon.name}
             </Text>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { colors, qualityColors } from 'assets/theme';
 import { useFormat } from 'ui/hooks/useFormat';
 import { Text } from 'ui/primitives/Text';
@@ -55,11 +56,7 @@ function ProfileCard({ character }) {
     const { t } = useTranslation();
     const { formatNumber, formatRecentTime } = useFormat();
     const { itemLevel, mplusScore, specName, level, raceName, guildName, lastLogoutAt } = character;
-    const facts = [
-        t('character.overview.levelAndRace', { level, raceName }).trim(),
-        guildName && `<${guildName}>`,
-        lastLogoutAt && t('character.overview.lastLogout', { time: formatRecentTime(lastLogoutAt) })
-    ];
+    const facts = [t('character.overview.levelAndRace', { level, raceName }).trim(), guildName && `<${guildName}>`];
 
     return (
         <FigureCard
@@ -77,9 +74,16 @@ function ProfileCard({ character }) {
                 }
             ]}
         >
-            <Text variant='caption' color={colors.textSecondary}>
-                {facts.filter(Boolean).join(' · ')}
-            </Text>
+            <View>
+                <Text variant='caption' weight='medium'>
+                    {facts.filter(Boolean).join(' · ')}
+                </Text>
+                {lastLogoutAt !== null && (
+                    <Text variant='caption' color={colors.textSecondary}>
+                        {t('character.overview.lastLogout', { time: formatRecentTime(lastLogoutAt) })}
+                    </Text>
+                )}
+            </View>
         </FigureCard>
     );
 }
