@@ -32,6 +32,8 @@ type player struct {
 // signIn starts a server, lets arrange change the publisher, and loads the roster of the spec account.
 func signIn(t *testing.T, arrange ...func(*standin.Server)) player {
 	server := testserver.Start(t)
+	// No test crosses a reset.
+	server.Clock.Set(game.GetDefaultWeek(game.RegionEU, time.Now()).Start.Add(game.WeekDuration / 2))
 	for _, change := range arrange {
 		change(server.Publisher)
 	}
