@@ -50,8 +50,8 @@ test('receives a row over the socket when polling gets no answer', async ({ app,
     await expect(getRow(page, 'Thornhide')).toBeVisible();
 });
 
-test('receives a row by polling when the socket gets no answer', async ({ app, page, control }) => {
-    await page.routeWebSocket(/\/live$/, () => {});
+test('receives a row by polling when the socket never opens', async ({ app, page, control }) => {
+    await page.addInitScript('window.WebSocket = class { close() {} };');
     await control('faults', { match: '/thornhide', hang: true });
     await app.signIn('Spec account');
     await expect(page.getByText('Loading 2 of 3 characters')).toBeVisible();

@@ -4,7 +4,7 @@ import { useApi } from 'api/client';
 import { useWeek } from 'api/gamedata';
 import { useLiveEvent } from 'api/live';
 import { useApiCache, useApiQuery } from 'api/queries';
-import { updateCharacter } from 'domain/roster';
+import { applyRefreshedCharacter, updateCharacter } from 'domain/roster';
 import { MINUTE_MS } from 'domain/time';
 import { rollOverCharacters } from 'domain/vault';
 import { useDataLocale, useRegion } from 'stores/settings';
@@ -45,14 +45,9 @@ export function useRosterUpdates() {
     const { weekStart } = useWeek();
     const previousWeekStartRef = useRef(weekStart);
 
-    useLiveEvent('character', ({ region, locale, pendingCount, character }) => {
-        const applyEvent = (roster) => {
-            // The event can be older than a pin or a hide that the player has just made.
-            const { pinned, hidden } = roster.characters.find(({ id }) => id === character.id) ?? character;
-            return { ...updateCharacter(roster, character.id, { ...character, pinned, hidden }), pendingCount };
-        };
-        cache.update(CHARACTERS_PATH, applyEvent, { region, locale });
-    });
+    useLiveEvent('character', ({ region, locale, character }) =>
+        cache.update(CHARACTERS_PATH, (roster) => applyRefreshedCharacter(roster, character), { region, locale })
+    );
     useLiveEvent('roster', () => cache.invalidate(CHARACTERS_PATH));
 
     useEffect(() => {

@@ -74,3 +74,12 @@ export function updateCharacter(roster, characterId, changes) {
     );
     return { ...roster, characters };
 }
+
+/**
+ * Returns `roster` with a row that the server has refreshed. The row keeps its pinned and hidden flags, which the
+ * player can have changed since. `pendingCount` is counted here, so a row whose event was missed stays pending.
+ */
+export function applyRefreshedCharacter(roster, { pinned, hidden, ...refreshedFields }) {
+    const { characters } = updateCharacter(roster, refreshedFields.id, refreshedFields);
+    return { ...roster, characters, pendingCount: characters.filter((character) => character.pending).length };
+}

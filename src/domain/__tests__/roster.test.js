@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createAlts, createCharacter, createRoster } from 'dev/testing/rosterFixtures';
-import { groupRoster, SORT_ORDERS, sortCharacters } from '../roster';
+import { applyRefreshedCharacter, groupRoster, SORT_ORDERS, sortCharacters } from '../roster';
 
 const listNames = (characters) => characters.map((character) => character.name);
 
@@ -80,5 +80,21 @@ describe('groupRoster', () => {
             expect(actual.sort()).toEqual(listNames(characters.filter(({ hidden }) => !hidden)).sort());
         });
         fc.assert(property, { seed: 1 });
+    });
+});
+
+describe('applyRefreshedCharacter', () => {
+    test('leaves a row whose event was missed pending', () => {
+        const roster = createRoster(createAlts(2, { pending: true }));
+
+        expect(applyRefreshedCharacter(roster, createCharacter('Alt2')).pendingCount).toBe(1);
+    });
+
+    test('keeps a pin that is newer than the event', () => {
+        const roster = createRoster([createCharacter('Aster', { pinned: true })]);
+
+        const [actual] = applyRefreshedCharacter(roster, createCharacter('Aster', { itemLevel: 320 })).characters;
+
+        expect(actual).toMatchObject({ pinned: true, itemLevel: 320 });
     });
 });

@@ -9,6 +9,7 @@ import { OptionSheet } from 'ui/components/OptionSheet';
 import { Screen } from 'ui/components/Screen';
 import { refreshControlColors, screenContentStyle } from 'ui/components/ScreenScrollView';
 import { SectionTitle } from 'ui/components/SectionTitle';
+import { RosterBanner } from 'ui/widgets/RosterBanner';
 import { AffixStrip } from './AffixStrip';
 import { CharacterActionsSheet } from './CharacterActionsSheet';
 import { CharacterRow } from './CharacterRow';
@@ -17,7 +18,6 @@ import { LowLevelToggleRow } from './LowLevelToggleRow';
 import { ManageRosterSheet } from './ManageRosterSheet';
 import { ResetCard } from './ResetCard';
 import { RosterActions } from './RosterActions';
-import { RosterBanner } from './RosterBanner';
 import { RosterPlaceholder } from './RosterPlaceholder';
 import { useHomeScreen } from './useHomeScreen';
 
