@@ -52,7 +52,7 @@ func TestFetchJSON_ClassifiesFailures(t *testing.T) {
 		"HTML 200":             {respondWith(200, "<html>Maintenance</html>"), game.ErrUnavailable, 4},
 		"truncated JSON":       {respondWith(200, `{"name": "Ex`), game.ErrUnavailable, 4},
 		"wrong field type":     {respondWith(200, `{"name": 5}`), game.ErrUnavailable, 1},
-		"redirect":             {http.RedirectHandler("/elsewhere", 302).ServeHTTP, game.ErrUnavailable, 1},
+		"redirect":             {http.RedirectHandler("/elsewhere", http.StatusFound).ServeHTTP, game.ErrUnavailable, 1},
 		"oversized body": {
 			respondWith(200, `{"name":"`+strings.Repeat("x", defaultMaxBytes)+`"}`), game.ErrUnavailable, 1},
 	} {
