@@ -15,7 +15,7 @@ test('acceptance check 6: 5 raid kills, 8 runs and 0 activities show 5 of 9', as
 
     await expect(page.getByText('5 of 9 slots unlocked')).toBeVisible();
     await expect(page.getByRole('button', { name: /^Raid, 5 bosses/ })).toBeVisible();
-    await expect(page.getByRole('button', { name: /^Dungeons, 8 runs/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Dungeons, At least 8 runs/ })).toBeVisible();
     await expect(page.getByRole('button', { name: /^World, None seen yet/ })).toBeVisible();
 });
 

@@ -1784,6 +1784,9 @@ components:
         itemLevel:
           type: integer
           description: Absent when the season data does not cover the current season.
+        isMinimum:
+          type: boolean
+          description: Only a Mythic kill counter proves the run, so it may have been a keystone run of any level.
     VaultSlot:
       allOf:
         - $ref: '#/components/schemas/VaultGrade'
@@ -1794,9 +1797,6 @@ components:
               type: integer
             isUnlocked:
               type: boolean
-            isMinimum:
-              type: boolean
-              description: The activity that sets this slot may have been of a higher level.
             upgrade:
               description: Completing count more activities of this grade raises the slot to its itemLevel.
               allOf:

@@ -6,7 +6,7 @@ CREATE TABLE vault_observations (
     logout_at     timestamptz NOT NULL,
     -- The last time at which the publisher reported logout_at as the latest logout.
     observed_at   timestamptz NOT NULL,
-    content       json        NOT NULL,
+    content       jsonb       NOT NULL,
     PRIMARY KEY (character_key, logout_at)
 );
 

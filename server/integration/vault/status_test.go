@@ -138,6 +138,18 @@ func TestVault_KeepsCountsDuringPublisherOutage(t *testing.T) {
 	assert.Equal(t, expected, p.getVault())
 }
 
+func TestVault_KeepsCountsWhenSameLogoutFailsToLoadInAnotherLocale(t *testing.T) {
+	p := startPlayer(t)
+	p.play(buildKills(2))
+	expected := p.refreshVault()
+	p.server.Publisher.AddFault(standin.Fault{Status: http.StatusServiceUnavailable, Match: "/encounters/"})
+
+	p.Get("/characters?region=eu&locale=de_DE")
+	p.server.WaitUntilIdle()
+
+	assert.Equal(t, expected, p.getVault())
+}
+
 func TestVault_ListsOnlyPastFourWeeks(t *testing.T) {
 	p := startPlayer(t)
 	for week := range 5 {

@@ -92,12 +92,13 @@ func scanVaultHistory(rows pgx.Rows, records map[int64]vault.Record) error {
 	return err
 }
 
-// SaveObservation keeps the stored observation of the same logout when an overlapping refresh saved a later one.
+// SaveObservation merges by top-level JSON key, which works because an unread document has no key. It ignores an
+// observation that an overlapping refresh has already superseded.
 func (s *VaultStore) SaveObservation(ctx context.Context, key int64, observation vault.Observation) error {
 	_, err := s.pool.Exec(ctx, `
 		INSERT INTO vault_observations (character_key, logout_at, observed_at, content) VALUES ($1, $2, $3, $4)
 		ON CONFLICT (character_key, logout_at) DO UPDATE
-		SET observed_at = excluded.observed_at, content = excluded.content
+		SET observed_at = excluded.observed_at, content = vault_observations.content || excluded.content
 		WHERE vault_observations.observed_at <= excluded.observed_at`,
 		key, observation.LogoutAt, observation.ObservedAt, observation)
 	return err

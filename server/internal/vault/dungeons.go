@@ -11,6 +11,12 @@ import (
 // sameRunTolerance is the largest difference between two timestamps of one run.
 const sameRunTolerance = time.Minute
 
+var (
+	heroicKillGrade = Grade{Difficulty: character.DifficultyHeroic}
+	// mythicKillGrade is a minimum, because the counter also advances for a keystone run that a better one hides.
+	mythicKillGrade = Grade{Difficulty: character.DifficultyMythic, IsMinimum: true}
+)
+
 // tallyDungeons counts the keystone runs seen in the period, then the runs that only kill counters prove.
 func (e evidence) tallyDungeons() tally {
 	runs := e.listKeystoneRuns()
@@ -31,17 +37,17 @@ func (e evidence) tallyDungeons() tally {
 		mythicCount += mythic.count
 		for _, killedAt := range mythic.times {
 			if !slices.ContainsFunc(runs, func(run character.KeystoneRun) bool { return isDuringRun(killedAt, run) }) {
-				mythicRuns = append(mythicRuns, newDungeonActivity(character.DifficultyMythic, instanceID, killedAt))
+				mythicRuns = append(mythicRuns, newDungeonActivity(mythicKillGrade, instanceID, killedAt))
 			}
 		}
 		for _, killedAt := range heroic.times {
-			heroicRuns = append(heroicRuns, newDungeonActivity(character.DifficultyHeroic, instanceID, killedAt))
+			heroicRuns = append(heroicRuns, newDungeonActivity(heroicKillGrade, instanceID, killedAt))
 		}
-		repeat := Activity{Grade: Grade{Difficulty: character.DifficultyHeroic}, Kind: KindDungeon, SourceID: instanceID}
+		repeat := Activity{Grade: heroicKillGrade, Kind: KindDungeon, SourceID: instanceID}
 		heroicRuns = appendRepeated(heroicRuns, repeat, heroic.count-len(heroic.times))
 	}
 	// Mythic counters include keystone runs, so only their excess over the runs above is new.
-	repeat := Activity{Grade: Grade{Difficulty: character.DifficultyMythic}, Kind: KindDungeon}
+	repeat := Activity{Grade: mythicKillGrade, Kind: KindDungeon}
 	mythicRuns = appendRepeated(mythicRuns, repeat, mythicCount-len(mythicRuns))
 
 	return e.newCounterTally(slices.Concat(mythicRuns, heroicRuns), func(observation *Observation) bool {
@@ -103,9 +109,9 @@ func isDuringRun(instant time.Time, run character.KeystoneRun) bool {
 	return !instant.Before(startedAt) && !instant.After(run.CompletedAt.Add(sameRunTolerance))
 }
 
-func newDungeonActivity(difficulty character.Difficulty, instanceID int, killedAt time.Time) Activity {
+func newDungeonActivity(grade Grade, instanceID int, killedAt time.Time) Activity {
 	return Activity{
-		Grade:       Grade{Difficulty: difficulty},
+		Grade:       grade,
 		Kind:        KindDungeon,
 		SourceID:    instanceID,
 		CompletedAt: killedAt.UnixMilli(),

@@ -2,6 +2,7 @@ package vault_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -29,6 +30,17 @@ func TestCalculate_CountsRunSeenAtTwoLogoutsOnce(t *testing.T) {
 	p.runKeystone(0, 10, atHour(1))
 	p.logOutAndPoll(atHour(2))
 	p.logOutAndPoll(atHour(3))
+
+	assert.Equal(t, []int{10}, p.calculate(nil).DungeonRuns)
+}
+
+func TestCalculate_CountsRunListedSecondsApartInPeriodAndSeasonOnce(t *testing.T) {
+	p := newPlayerWithBaseline(t)
+	seasonRun := *p.runKeystone(0, 10, atHour(1))
+	seasonRun.CompletedAt = seasonRun.CompletedAt.Add(30 * time.Second)
+	p.logOut(atHour(2))
+	p.published.KeystoneSeason.Value.Runs = []character.KeystoneRun{seasonRun}
+	p.poll(atHour(3))
 
 	assert.Equal(t, []int{10}, p.calculate(nil).DungeonRuns)
 }

@@ -55,10 +55,7 @@ func buildRow(observed tally, editedCount int, rules season.VaultRow) Row {
 	for _, threshold := range rules.Thresholds {
 		slot := Slot{Threshold: threshold, IsUnlocked: row.Count >= threshold}
 		if threshold <= len(activities) {
-			deciding := activities[threshold-1]
-			slot.Grade = deciding.Grade
-			// A Mythic kill counter also advances for a keystone run that a better one hides.
-			slot.IsMinimum = deciding.Kind == KindDungeon && deciding.Difficulty == character.DifficultyMythic
+			slot.Grade = activities[threshold-1].Grade
 			slot.Upgrade = findUpgrade(activities[:threshold], rewards)
 		}
 		if !slot.IsUnlocked && row.RemainingCount == 0 {

@@ -27,7 +27,7 @@ type Record struct {
 type Store interface {
 	// ListRecords omits a key with no data. History covers [historyStart, weekStart).
 	ListRecords(ctx context.Context, keys []int64, weekStart, historyStart time.Time) (map[int64]Record, error)
-	// SaveObservation replaces an earlier observation of the same logout.
+	// SaveObservation updates an earlier observation of the same logout, and keeps the parts that this one lacks.
 	SaveObservation(ctx context.Context, key int64, observation Observation) error
 	DeleteObservations(ctx context.Context, key int64) error
 	SaveEdit(ctx context.Context, key int64, weekStart time.Time, rowName RowName, count int) error

@@ -79,6 +79,7 @@ type Grade struct {
 	Difficulty character.Difficulty `json:"difficulty,omitempty"`
 	Level      int                  `json:"level,omitempty"`
 	ItemLevel  int                  `json:"itemLevel,omitempty"`
+	IsMinimum  bool                 `json:"isMinimum,omitempty"`
 }
 
 // Slot is one reward choice. Its Grade is that of the row's Threshold-th best activity.
@@ -86,7 +87,6 @@ type Slot struct {
 	Grade
 	Threshold  int      `json:"threshold"`
 	IsUnlocked bool     `json:"isUnlocked"`
-	IsMinimum  bool     `json:"isMinimum,omitempty"`
 	Upgrade    *Upgrade `json:"upgrade,omitempty"`
 }
 

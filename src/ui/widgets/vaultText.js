@@ -16,7 +16,17 @@ export function formatGrade(t, { difficulty, level }) {
 }
 
 /**
- * Returns a row's count in words: "5 bosses", or "None yet".
+ * Returns a grade's reward: "318", or "302+" when it may be higher.
+ *
+ * @param {import('i18next').TFunction} t
+ * @param {VaultGrade} grade
+ */
+export function formatItemLevel(t, { itemLevel, isMinimum }) {
+    return isMinimum ? t('vault.slot.minimum', { itemLevel }) : String(itemLevel);
+}
+
+/**
+ * Returns a row's count in words: "5 bosses", "At least 3 runs" or "None yet".
  *
  * @param {import('i18next').TFunction} t
  * @param {import('domain/vault').VaultRowName} rowName
@@ -24,7 +34,8 @@ export function formatGrade(t, { difficulty, level }) {
  */
 export function formatRowCount(t, rowName, { count, accuracy }) {
     if (count > 0) {
-        return t(`vault.counts.${rowName}`, { count });
+        const text = t(`vault.counts.${rowName}`, { count });
+        return accuracy === 'lowerBound' ? t('vault.counts.atLeast', { text }) : text;
     }
     return t(accuracy === 'exact' ? 'vault.counts.none' : 'vault.counts.noneSeen');
 }

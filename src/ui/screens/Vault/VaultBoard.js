@@ -132,16 +132,16 @@ function SlotCells({ slots, color }) {
 
 const styles = StyleSheet.create({
     card: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
-    header: { flexDirection: 'row', gap: 6, paddingTop: spacing.md, paddingBottom: spacing.sm },
+    header: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
     line: {
         minHeight: sizes.touchTarget + 2,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 6,
+        gap: spacing.sm,
         borderTopWidth: 1,
         borderColor: colors.border
     },
-    name: { flex: 1.25 },
+    name: { flex: 1.2, marginRight: -spacing.xs },
     nameText: { fontSize: 14 },
     group: { flex: 1, flexDirection: 'row', justifyContent: 'center', gap: 2 },
     cell: {

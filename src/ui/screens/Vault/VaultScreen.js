@@ -13,6 +13,7 @@ import { ScreenHeader } from 'ui/components/ScreenHeader';
 import { ScreenScrollView } from 'ui/components/ScreenScrollView';
 import { GuestPrompt } from 'ui/widgets/GuestPrompt';
 import { QueryView } from 'ui/widgets/QueryView';
+import { RosterBanner } from 'ui/widgets/RosterBanner';
 import { ClosestRewards } from './ClosestRewards';
 import { PastWeeks } from './PastWeeks';
 import { useVaultScreen } from './useVaultScreen';
@@ -54,7 +55,8 @@ export function VaultScreen() {
                     isRefreshing={model.isRefreshing}
                     contentContainerStyle={styles.content}
                 >
-                    <QueryView query={model.rosterQuery} skeleton={<VaultSkeleton />}>
+                    <RosterBanner query={model.rosterQuery} onRetry={model.refresh} />
+                    <QueryView query={model.rosterQuery} showBanner={false} skeleton={<VaultSkeleton />}>
                         {(roster) => <AccountVault model={model} roster={roster} />}
                     </QueryView>
                 </ScreenScrollView>
@@ -79,11 +81,14 @@ function AccountVault({ model, roster }) {
         return <VaultSkeleton />;
     }
     if (characters.length === 0) {
+        const isOutage = roster.failure && roster.failure !== 'publisher_forbidden';
         return (
             <EmptyState
                 glyph='locked-chest'
                 title={t('vault.empty.title')}
-                message={t(roster.failure ? 'vault.empty.failed' : 'vault.empty.message', { level: roster.maxLevel })}
+                message={t(isOutage ? `common.errors.${roster.failure}` : 'vault.empty.message', {
+                    level: roster.maxLevel
+                })}
                 actionLabel={t('common.refresh')}
                 onAction={model.refresh}
                 actionProps={{ loading: model.isRefreshing }}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing, withAlpha } from 'assets/theme';
+import { colors, radii, spacing, withAlpha } from 'assets/theme';
 import { getWaitingSlotCount } from 'domain/vault';
 import { Card } from 'ui/components/Card';
 import { Glyph } from 'ui/primitives/Glyph';
@@ -32,21 +32,40 @@ export function WaitingRewards({ characters }) {
                     </Text>
                 </View>
             </View>
-            {rewarded.map(({ id, name, classId, vault }) => (
-                <View key={id} accessible style={styles.line}>
-                    <Text weight='semibold' color={getClassColor(classId)} numberOfLines={1} style={sectionStyles.fill}>
-                        {name}
-                    </Text>
-                    <Text variant='caption' weight='medium' color={colors.gold}>
-                        {t('vault.slotsLastWeek', { count: getWaitingSlotCount(vault) })}
-                    </Text>
-                </View>
-            ))}
+            <View style={styles.chips}>
+                {rewarded.map((character) => (
+                    <RewardChip key={character.id} character={character} />
+                ))}
+            </View>
         </Card>
     );
 }
 
+function RewardChip({ character: { name, classId, vault } }) {
+    const { t } = useTranslation();
+    const count = getWaitingSlotCount(vault);
+    return (
+        <View accessible aria-label={`${name}, ${t('vault.slotsLastWeek', { count })}`} style={styles.chip}>
+            <Text variant='caption' weight='semibold' color={getClassColor(classId)}>
+                {name}
+            </Text>
+            <Text variant='caption' weight='medium' color={colors.gold}>
+                {t('vault.waiting.slots', { count })}
+            </Text>
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
-    card: { gap: spacing.sm, borderColor: withAlpha(colors.gold, 0.45) },
-    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md }
+    card: { gap: spacing.md, borderColor: withAlpha(colors.gold, 0.45) },
+    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+    chip: {
+        flexDirection: 'row',
+        gap: 6,
+        paddingHorizontal: 10,
+        paddingVertical: 5,
+        borderRadius: radii.pill,
+        backgroundColor: colors.track
+    }
 });

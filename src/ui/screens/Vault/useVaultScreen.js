@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCharacters, useRefreshCharacters } from 'api/characters';
+import { useCharacters } from 'api/characters';
 import { useWeek } from 'api/gamedata';
 import { sortCharacters } from 'domain/roster';
 import { getCountedCharacters, getVaultTotals } from 'domain/vault';
 import { useSession } from 'stores/session';
-import { showToast } from 'stores/toast';
 import { useVaultSettingsStore } from 'stores/vaultSettings';
-import { useErrorMessage } from 'ui/hooks/useErrorMessage';
+import { useRosterRefresh } from 'ui/hooks/useRosterRefresh';
 
 /** Counts the characters whose first vault is still on its way. */
 function countLoadingCharacters({ characters, maxLevel }) {
@@ -19,9 +18,8 @@ function countLoadingCharacters({ characters, maxLevel }) {
 /** The state and actions of the Vault tab. */
 export function useVaultScreen() {
     const navigation = useNavigation();
-    const getErrorMessage = useErrorMessage();
     const rosterQuery = useCharacters();
-    const refresh = useRefreshCharacters();
+    const { refresh, isRefreshing } = useRosterRefresh();
     const sortOrder = useVaultSettingsStore((settings) => settings.sortOrder);
     const roster = rosterQuery.data;
     const characters = sortCharacters(getCountedCharacters(roster?.characters ?? []), sortOrder);
@@ -35,8 +33,8 @@ export function useVaultScreen() {
         loadingCount: roster ? countLoadingCharacters(roster) : 0,
         sortOrder,
         setSortOrder: (value) => useVaultSettingsStore.save({ sortOrder: value }),
-        isRefreshing: refresh.isPending,
-        refresh: () => refresh.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error)) }),
+        isRefreshing,
+        refresh,
         openCharacter: (character) => navigation.navigate('Character', { characterId: character.id, tab: 'vault' })
     };
 }

@@ -7,7 +7,7 @@ import { CardRow, getRowPosition } from 'ui/components/CardRow';
 import { SectionTitle } from 'ui/components/SectionTitle';
 import { useFormat } from 'ui/hooks/useFormat';
 import { Text } from 'ui/primitives/Text';
-import { formatGrade } from 'ui/widgets/vaultText';
+import { formatGrade, formatItemLevel } from 'ui/widgets/vaultText';
 
 /**
  * The activities that a row counted, best first.
@@ -17,7 +17,7 @@ import { formatGrade } from 'ui/widgets/vaultText';
 export function ActivityList({ row, color, content }) {
     const { t } = useTranslation();
     const groups = groupActivities(row);
-    const hasHiddenKeyLevels = groups.some(({ kind, difficulty }) => kind === 'dungeon' && difficulty === 'MYTHIC');
+    const hasHiddenKeyLevels = groups.some((group) => group.isMinimum);
     return (
         <>
             <SectionTitle title={t('vault.sheet.counted')} />
@@ -64,7 +64,7 @@ function ActivityRow({ group, name, color, ...position }) {
                 )}
             </View>
             <Badge label={grade} color={group.difficulty || group.level ? color : colors.textSecondary} />
-            {Boolean(group.itemLevel) && <Text weight='semibold'>{group.itemLevel}</Text>}
+            {Boolean(group.itemLevel) && <Text weight='semibold'>{formatItemLevel(t, group)}</Text>}
         </CardRow>
     );
 }

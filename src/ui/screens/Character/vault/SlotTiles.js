@@ -8,7 +8,7 @@ import { Gradient } from 'ui/primitives/Gradient';
 import { Icon } from 'ui/primitives/Icon';
 import { Text } from 'ui/primitives/Text';
 import { UnlockGlow } from 'ui/widgets/UnlockGlow';
-import { formatGrade } from 'ui/widgets/vaultText';
+import { formatGrade, formatItemLevel } from 'ui/widgets/vaultText';
 
 /**
  * Returns what SlotTiles shows, for screen readers.
@@ -54,14 +54,13 @@ export function SlotTiles({ row, color }) {
 
 function SlotReward({ slot, color }) {
     const { t } = useTranslation();
-    const itemLevelText = slot.isMinimum ? t('vault.slot.minimum', slot) : slot.itemLevel;
     return (
         <>
             <Gradient colors={[withAlpha(color, 0.34), withAlpha(color, 0.08)]} direction='diagonal' radius={11} />
             <Glyph name='open-treasure-chest' size={22} color={color} />
             {slot.itemLevel ? (
                 <Text variant='heading' weight='bold'>
-                    {itemLevelText}
+                    {formatItemLevel(t, slot)}
                 </Text>
             ) : (
                 <Text weight='semibold'>{t('vault.slot.unlocked')}</Text>

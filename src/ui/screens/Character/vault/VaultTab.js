@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCharacters, useRefreshCharacters } from 'api/characters';
+import { useCharacters } from 'api/characters';
 import { useVaultContent } from 'api/vault';
 import { colors, spacing } from 'assets/theme';
 import { getWaitingSlotCount, SLOTS_PER_VAULT, VAULT_ROW_NAMES } from 'domain/vault';
@@ -9,8 +9,9 @@ import { Banner } from 'ui/components/Banner';
 import { EmptyState } from 'ui/components/EmptyState';
 import { ScreenScrollView } from 'ui/components/ScreenScrollView';
 import { useFormat } from 'ui/hooks/useFormat';
+import { useRosterRefresh } from 'ui/hooks/useRosterRefresh';
 import { Text } from 'ui/primitives/Text';
-import { QueryBanner } from 'ui/widgets/QueryBanner';
+import { RosterBanner } from 'ui/widgets/RosterBanner';
 import { EditCountSheet } from './EditCountSheet';
 import { RowCard } from './RowCard';
 import { RowSheet } from './RowSheet';
@@ -23,11 +24,11 @@ import { RowSheet } from './RowSheet';
 export function VaultTab({ character }) {
     const { t } = useTranslation();
     const rosterQuery = useCharacters();
-    const refresh = useRefreshCharacters();
+    const { refresh, isRefreshing } = useRosterRefresh();
 
     return (
-        <ScreenScrollView onRefresh={() => refresh.mutate()} isRefreshing={refresh.isPending}>
-            <QueryBanner query={rosterQuery} updatedAt={character.fetchedAt} />
+        <ScreenScrollView onRefresh={refresh} isRefreshing={isRefreshing}>
+            <RosterBanner query={rosterQuery} onRetry={refresh} />
             {character.vault ? (
                 <CharacterVault vault={character.vault} />
             ) : (

@@ -84,5 +84,5 @@ test('rolls over at the reset while open and offline', async () => {
     await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
 
     expect(screen.getByText(/^0 of 9 slots/)).toBeOnTheScreen();
-    expect(screen.getByText('5 slots last week')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Emberlyn, 5 slots last week')).toBeOnTheScreen();
 });

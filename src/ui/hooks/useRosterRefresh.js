@@ -1,0 +1,17 @@
+import { useRefreshCharacters } from 'api/characters';
+import { showToast } from 'stores/toast';
+import { useErrorMessage } from 'ui/hooks/useErrorMessage';
+
+/**
+ * Returns the pull-to-refresh action of a view of the roster. A failure shows as a toast.
+ *
+ * @returns {{refresh: () => void, isRefreshing: boolean}}
+ */
+export function useRosterRefresh() {
+    const getErrorMessage = useErrorMessage();
+    const { mutate, isPending } = useRefreshCharacters();
+    return {
+        refresh: () => mutate(undefined, { onError: (error) => showToast(getErrorMessage(error)) }),
+        isRefreshing: isPending
+    };
+}
