@@ -10,6 +10,8 @@ import (
 
 // seedVaultHistory gives the rich account's characters slot counts for the past four weeks when it signs in.
 // The other accounts show a player's first week.
+//
+//nolint:unparam // It has the signature of every seed function.
 func seedVaultHistory(_ context.Context, _ *standin.Server, app *application.Application) error {
 	app.Auth.AddSignInListener(func(ctx context.Context, signIn auth.SignIn) error {
 		if signIn.AccountID != standin.RichAccountID {

@@ -1,10 +1,10 @@
-import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, gradients, radii, spacing } from 'assets/theme';
 import { getWeeklyTotals } from 'domain/vault';
 import { Card } from 'ui/components/Card';
 import { SectionTitle } from 'ui/components/SectionTitle';
+import { useFormat } from 'ui/hooks/useFormat';
 import { Gradient } from 'ui/primitives/Gradient';
 import { Text } from 'ui/primitives/Text';
 import { sectionStyles } from './styles';
@@ -48,10 +48,10 @@ export function PastWeeks({ characters }) {
 }
 
 function WeekBar({ week: { weekStart, slotsUnlocked }, highestCount, isCurrent }) {
-    const { t, i18n } = useTranslation();
+    const { t } = useTranslation();
+    const { formatShortDate } = useFormat();
     const isTracked = slotsUnlocked !== null;
-    const date = moment(weekStart).locale(i18n.language).format(t('vault.history.datePattern'));
-    const name = isCurrent ? t('vault.history.now') : date;
+    const name = isCurrent ? t('vault.history.now') : formatShortDate(weekStart);
     const label = t(isTracked ? 'vault.history.weekLabel' : 'vault.history.untrackedLabel', {
         week: name,
         count: slotsUnlocked ?? 0

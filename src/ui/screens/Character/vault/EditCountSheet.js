@@ -47,7 +47,7 @@ export function EditCountSheet({ vault, rowName, onClose }) {
                     disabled={count <= row.observedCount}
                     onPress={() => setDraftCount(count - 1)}
                 />
-                <Text variant='title' align='center' aria-live='polite' style={styles.count}>
+                <Text variant='title' align='center' accessibilityLiveRegion='polite' style={styles.count}>
                     {t(`vault.counts.${rowName}`, { count })}
                 </Text>
                 <IconButton

@@ -64,6 +64,14 @@ test('explains an account without a character at the level cap', async () => {
     expect(await screen.findByText(/appears here at level 90/)).toBeOnTheScreen();
 });
 
+test('keeps the board and offers a retry while the publisher is down', async () => {
+    const roster = buildVaultRoster([buildVaultCharacter('Emberlyn')]);
+    await renderVault([], { 'GET /characters': { ...roster, failure: 'publisher_unavailable' } });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(listBoardNames()).toEqual(['Emberlyn']);
+});
+
 test('shows the refreshed vault after a pull', async () => {
     await renderVault([buildVaultCharacter('Emberlyn')], {
         'POST /characters/refresh': buildVaultRoster([buildVaultCharacter('Emberlyn', { raid: 2 })])
