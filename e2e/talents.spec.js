@@ -66,6 +66,21 @@ test('a saved build opens offline after a restart', async ({ app, calculator, pa
     await expect(calculator.getTab('class', 2)).toBeVisible();
 });
 
+test('builds survive sign-out', async ({ app, calculator, page }) => {
+    await app.signIn();
+    await calculator.loadCharacter('Emberlyn');
+    await calculator.saveBuild('Raid');
+    await app.openTab('Settings');
+    await calculator.getButton('settings.signOut.action').click();
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+    await expect(calculator.getButton('welcome.continueAsGuest')).toBeVisible();
+
+    await app.continueAsGuest();
+    await calculator.getButton('talents.saved.title').click();
+
+    await expect(page.getByRole('button', { name: /^Raid, Fire Mage, 81 points/ })).toBeVisible();
+});
+
 test('an exported string imports as the same build', async ({ app, calculator }) => {
     await app.signIn();
     await calculator.loadCharacter('Emberlyn');

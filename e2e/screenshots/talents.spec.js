@@ -45,11 +45,12 @@ test('editing', async ({ app, calculator, capture, page }) => {
         await calculator.closeSheet();
     }
 
-    await calculator.getNode(specTree, specTree.nodes.at(-2)).click();
-    await capture('refusal');
     await calculator.getButton('talents.reset.action').click();
     await expect(page.getByRole('alertdialog')).toBeVisible();
     await capture('reset-dialog');
+    await calculator.getButton('common.cancel').click();
+    await calculator.getNode(specTree, specTree.nodes.at(-2)).click();
+    await capture('refusal');
 });
 
 test('search', async ({ app, calculator, capture, page }) => {
@@ -64,6 +65,7 @@ test('search', async ({ app, calculator, capture, page }) => {
     await capture('search-matches');
     await page.getByRole('searchbox').fill(name);
     await page.getByRole('dialog').getByRole('button', { name }).first().click();
+    await calculator.closeSheet();
     await capture('search-found');
 });
 
@@ -97,6 +99,7 @@ test('saved builds', async ({ app, calculator, capture, page }) => {
     await capture('save-error');
     await calculator.closeSheet();
     await calculator.saveBuild('AoE');
+    await app.restart();
     await calculator.getButton('common.save').click();
     await capture('save-again');
     await calculator.closeSheet();
@@ -173,6 +176,17 @@ test('a loadout from before a patch', async ({ app, calculator, capture, control
     await calculator.getButton('talents.dropped.dismiss').click();
     await calculator.getTab('spec', 34).click();
     await capture('loaded');
+});
+
+test('a loadout without a hero tree', async ({ app, calculator, capture, page }) => {
+    await page.route('**/loadout?*', async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: { ...(await response.json()), heroTreeId: null } });
+    });
+    await app.signIn();
+    await calculator.loadCharacter('Emberlyn');
+    await calculator.getTab('hero', 0).click();
+    await capture('hero-tree-not-chosen');
 });
 
 test('a character without a loadout', async ({ app, calculator, capture, control }) => {

@@ -17,13 +17,18 @@ export function useSpecTalents(specId) {
 }
 
 /**
- * Returns a function that resolves to the trees of a specialization, from the cache of useSpecTalents if possible.
+ * Returns a function that resolves to the current trees of a specialization, or else to the cached ones. Cached
+ * trees can predate a patch, and a new loadout string would then look outdated.
  * @returns {(specId: number) => Promise<import('domain/talents/build').SpecTalents>}
  */
 export function useFetchSpecTalents() {
     const queryClient = useQueryClient();
     const createQueryOptions = useApiQueryOptions();
-    return (specId) => queryClient.ensureQueryData(createQueryOptions(describeTalentsQuery(specId)));
+    return async (specId) => {
+        const options = createQueryOptions(describeTalentsQuery(specId));
+        const cachedTalents = await queryClient.ensureQueryData(options);
+        return queryClient.fetchQuery({ ...options, staleTime: 0 }).catch(() => cachedTalents);
+    };
 }
 
 /**

@@ -25,6 +25,7 @@ func (s *Server) registerTalentRoutes() {
 	if s.SamplesDirectory != "" {
 		s.UseRecordedTalents(s.SamplesDirectory)
 	}
+	s.addGlyphChooser(chooseClassGlyph)
 	s.registerLoadoutRoutes()
 	s.handle(namespaceStatic, "/data/wow/talent-tree/index", func(*apiRequest) any {
 		return talentfixture.GetTreeIndex()

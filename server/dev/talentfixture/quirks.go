@@ -52,7 +52,7 @@ func addHeroVariant(nodes []node) []node {
 	variant := createVariant(original)
 	for index, child := range nodes {
 		if slices.Contains(child.parentIDs, original.id) {
-			nodes[index].parentIDs = append(child.parentIDs, variant.id)
+			nodes[index].parentIDs = append(nodes[index].parentIDs, variant.id)
 		}
 	}
 	return append(nodes, variant)

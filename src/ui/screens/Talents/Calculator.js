@@ -35,7 +35,7 @@ export function Calculator({ query, draft, savedBuild }) {
                 key={treeKind}
                 tree={tree}
                 selections={selections}
-                highlightedNodeId={calculator.foundNodeId}
+                highlightedNodeId={calculator.highlightedNodeId}
                 onNodePress={editor.pressNode}
                 onNodeLongPress={editor.longPressNode}
             >
@@ -114,5 +114,5 @@ function HeroTreeChoice({ talents, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-    tabs: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs }
+    tabs: { marginHorizontal: spacing.screen, marginBottom: spacing.xs }
 });

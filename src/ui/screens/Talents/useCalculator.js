@@ -16,7 +16,7 @@ export function useCalculator(talents, draft) {
     const { t } = useTranslation();
     const [treeKind, setTreeKind] = useState('class');
     const [overlayName, setOverlayName] = useState(null);
-    const [foundNodeId, setFoundNodeId] = useState(null);
+    const [highlight, setHighlight] = useState(null);
     const [isWarningDismissed, setIsWarningDismissed] = useState(false);
     const canUndo = useTalentDraftStore((state) => state.history.length > 0);
 
@@ -35,7 +35,7 @@ export function useCalculator(talents, draft) {
 
     function selectTree(kind) {
         setTreeKind(kind);
-        setFoundNodeId(null);
+        setHighlight(null);
     }
 
     function selectHeroTree(id) {
@@ -47,12 +47,13 @@ export function useCalculator(talents, draft) {
     function revealMatch({ tree, node }) {
         closeOverlay();
         setTreeKind(Object.keys(trees).find((kind) => trees[kind] === tree));
-        setFoundNodeId(node.id);
+        setHighlight({ nodeId: node.id, draft });
+        editor.setSheetNodeId(node.id);
     }
 
     function resetTrees() {
         closeOverlay();
-        editDraft({ nodes: [], droppedCount: 0 });
+        editDraft({ nodes: [], source: 'manual', droppedCount: 0 });
     }
 
     async function saveDraft(buildId, name) {
@@ -74,7 +75,8 @@ export function useCalculator(talents, draft) {
         activeTrees: Object.values(trees).filter(Boolean),
         heroTreeId,
         selections,
-        foundNodeId,
+        // The highlight ends with the next edit.
+        highlightedNodeId: highlight?.draft === draft ? highlight.nodeId : undefined,
         overlayName,
         canUndo,
         canReset: draft.nodes.length > 0,

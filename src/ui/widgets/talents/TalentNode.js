@@ -1,3 +1,4 @@
+import { StarIcon } from '@solar-icons/react-native/bold/star';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { Touchable } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { colors, radii, withAlpha } from 'assets/theme';
 import { getNodeName, getTalent } from 'domain/talents/rules';
+import { Icon } from 'ui/primitives/Icon';
 import { Text } from 'ui/primitives/Text';
 import { TalentIcon } from './TalentIcon';
 
@@ -25,6 +27,7 @@ const APPEARANCES = {
 const LONG_PRESS_DELAY_MS = 400;
 const BORDER_WIDTH = 2;
 const APEX_RING_GAP = 4;
+const BADGE_OVERHANG = 7;
 
 /**
  * One node of a TalentTree. Its state arrives as primitive props, so it renders again only when that state changes.
@@ -41,13 +44,18 @@ export const TalentNode = memo(function TalentNodeView(props) {
     const { cellWidth, rowHeight, nodeSize } = layout;
     const { x, y } = layout.centers.get(node.id);
     const appearance = APPEARANCES[status];
+    const pictureOpacity = isHighlighted ? 1 : appearance.iconOpacity;
     const radius = node.kind === 'active' ? nodeSize * 0.26 : nodeSize / 2;
 
     return (
         <Touchable
             accessible
-            role='button'
-            aria-label={t(`talents.node.${status}`, { name: getNodeName(node, talentId), rank, max: node.maxRank })}
+            accessibilityRole='button'
+            accessibilityLabel={t(`talents.node.${status}`, {
+                name: getNodeName(node, talentId),
+                rank,
+                max: node.maxRank
+            })}
             accessibilityActions={onLongPress && [{ name: 'longpress', label: t('talents.node.longPress') }]}
             onAccessibilityAction={() => onLongPress(node)}
             activeOpacity={0.6}
@@ -69,18 +77,12 @@ export const TalentNode = memo(function TalentNodeView(props) {
                     isHighlighted && styles.highlightedFrame
                 ]}
             >
-                <View
-                    style={[styles.picture, { borderRadius: radius - BORDER_WIDTH, opacity: appearance.iconOpacity }]}
-                >
+                <View style={[styles.picture, { borderRadius: radius - BORDER_WIDTH, opacity: pictureOpacity }]}>
                     <NodePicture node={node} talentId={talentId} kind={iconKind} size={nodeSize - 2 * BORDER_WIDTH} />
                 </View>
             </View>
-            {node.maxRank > 1 && (
-                <View style={[styles.rankBadge, { right: Math.max(0, (cellWidth - nodeSize) / 2 - 8) }]}>
-                    <Text variant='micro' weight='bold' color={appearance.labelColor} maxFontSizeMultiplier={1.15}>
-                        {rank}/{node.maxRank}
-                    </Text>
-                </View>
+            {(node.granted || node.maxRank > 1) && (
+                <NodeBadge node={node} rank={rank} layout={layout} color={appearance.labelColor} />
             )}
         </Touchable>
     );
@@ -94,6 +96,25 @@ function NodePicture({ node, talentId, kind, size }) {
             <TalentIcon talent={talent} kind={kind} size={size} style={styles.icon} />
         </View>
     ));
+}
+
+/** The rank, or a star on a granted node, at the node's lower right. */
+function NodeBadge({ node, rank, layout, color }) {
+    const position = {
+        right: Math.max(0, (layout.cellWidth - layout.nodeSize) / 2 - BADGE_OVERHANG),
+        bottom: Math.max(0, (layout.rowHeight - layout.nodeSize) / 2 - BADGE_OVERHANG)
+    };
+    return (
+        <View style={[styles.badge, position]}>
+            {node.granted ? (
+                <Icon icon={StarIcon} size={10} color={color} />
+            ) : (
+                <Text variant='micro' weight='bold' color={color} maxFontSizeMultiplier={1.15}>
+                    {rank}/{node.maxRank}
+                </Text>
+            )}
+        </View>
+    );
 }
 
 function Ring({ size, color }) {
@@ -121,10 +142,11 @@ const styles = StyleSheet.create({
     icon: { borderWidth: 0, borderRadius: 0 },
     ring: { position: 'absolute', borderWidth: 1.5, borderRadius: radii.pill },
     arrows: { position: 'absolute' },
-    rankBadge: {
+    badge: {
         position: 'absolute',
-        bottom: 0,
-        paddingHorizontal: 4,
+        minHeight: 16,
+        justifyContent: 'center',
+        paddingHorizontal: 3,
         borderRadius: radii.sm,
         backgroundColor: colors.background
     }

@@ -177,13 +177,13 @@ describe('the toolbar', () => {
         expect(await findTab('Spec 0/34')).toBeOnTheScreen();
     });
 
-    it('switches to the tree of a found talent', async () => {
+    it('shows the text of a found talent', async () => {
         await renderCalculator();
 
         await press('Find a talent');
         fireEvent.changeText(await screen.findByLabelText('Name or text'), 'kindl');
         await press('Kindling, Fire');
 
-        expect(await findTab('Spec 0/34')).toBeSelected();
+        expect(await screen.findByText('Rank 0 of 1 · Passive')).toBeOnTheScreen();
     });
 });

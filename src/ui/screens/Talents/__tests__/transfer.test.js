@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createProblem } from 'dev/testing/renderApp';
 import { press, renderCalculator } from 'dev/testing/renderCalculator';
 import { fireTalents, frostTalents } from 'dev/testing/talentFixtures';
@@ -66,6 +66,34 @@ it('asks before an import replaces unsaved points', async () => {
     await importText(fireCode);
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('decodes against the current trees when the cached ones predate a patch', async () => {
+    const { server } = await renderCalculator();
+    const patchedTalents = { ...fireTalents, nodeOrder: [1, 2, 3, ...fireTalents.nodeOrder] };
+    server.routes['GET /talents/63'] = patchedTalents;
+
+    await importText(encodeLoadout(patchedTalents, fireContent));
+
+    expect(await screen.findByRole('tab', { name: 'Spec 3/34' })).toBeOnTheScreen();
+});
+
+it('imports offline for a spec that was opened before', async () => {
+    const { services } = await renderCalculator();
+    act(() => services.network.setOnline(false));
+
+    await importText(fireCode);
+
+    expect(await screen.findByRole('tab', { name: 'Spec 3/34' })).toBeOnTheScreen();
+});
+
+it('explains that another spec needs a connection', async () => {
+    const { services } = await renderCalculator();
+    act(() => services.network.setOnline(false));
+
+    await importText(frostCode);
+
+    expect(await screen.findByText(/isn't on this phone yet/)).toBeOnTheScreen();
 });
 
 it('copies the open build', async () => {
