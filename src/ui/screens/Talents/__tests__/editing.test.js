@@ -126,7 +126,7 @@ describe('a long-press', () => {
     });
 
     it.each([
-        ['Warding', { 103: 2, 105: 1 }, 'Mirror depends on Warding. Remove it first.'],
+        ['Warding', { 103: 2, 105: 1 }, 'Mirror depends on Warding. Remove Mirror first.'],
         ['Blink', { 102: 1, 103: 2, 106: 1 }, /^Nova needs this point/]
     ])('on %s is refused with the name of the dependent talent', async (name, ranks, expected) => {
         await renderCalculator({ draft: createDraft(ranks) });
