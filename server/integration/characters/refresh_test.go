@@ -132,6 +132,24 @@ func TestRefresh_IgnoresASecondRequestWithinTenSeconds(t *testing.T) {
 	assert.Zero(t, server.Publisher.CountRequests(""))
 }
 
+func TestRefresh_WithoutARegionRepeatsTheLatestOne(t *testing.T) {
+	server, specPlayer := startWithLoadedRoster(t)
+	server.Clock.Advance(time.Second)
+	specPlayer.inRegion("eu").inLocale("de_DE").loadRoster()
+
+	roster := testserver.Decode[httpapi.CharacterList](specPlayer.Send(http.MethodPost, "/characters/refresh", nil))
+
+	assert.Equal(t, "Feuer", findRow(t, roster, "eu-argent-dawn-emberlyn").SpecName)
+}
+
+func TestRefresh_WithoutARegionOrAnEarlierRefreshPicksTheLargestRoster(t *testing.T) {
+	_, customPlayer := startWithCharacters(t, standin.Character{Name: "Mirel", Region: "kr"})
+
+	roster := testserver.Decode[httpapi.CharacterList](customPlayer.Send(http.MethodPost, "/characters/refresh", nil))
+
+	assert.Equal(t, []string{"kr-draenor-mirel"}, listIDs(roster))
+}
+
 func TestRefresh_WorksAfterThePublisherTokenHasExpired(t *testing.T) {
 	server, specPlayer := startWithLoadedRoster(t)
 	server.Clock.Advance(2 * day)

@@ -3,6 +3,8 @@ package character
 import (
 	"context"
 	"time"
+
+	"ninefold/server/internal/game"
 )
 
 const (
@@ -68,6 +70,15 @@ func (s *Service) RequestRefresh(ctx context.Context, view View) error {
 	}
 	s.startRefresh(ctx, view, true)
 	return nil
+}
+
+// GetLatestView returns the view that the account most likely has open.
+func (s *Service) GetLatestView(ctx context.Context, accountID int64) (View, error) {
+	view, err := s.deps.Store.FindLatestView(ctx, accountID)
+	if view == nil {
+		return View{AccountID: accountID, Region: s.deps.Regions[0], Locale: game.LocaleEnglish}, err
+	}
+	return *view, nil
 }
 
 func newRoster(characters []Character, state RosterState) Roster {

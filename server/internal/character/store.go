@@ -63,6 +63,9 @@ type QueueStore interface {
 	CountPendingRows(ctx context.Context, view View) (int, error)
 	// ExpireRefreshes makes the next read of each of the account's views start a refresh.
 	ExpireRefreshes(ctx context.Context, accountID int64) error
+	// FindLatestView returns the view that the account last refreshed, or else the region with most characters. It
+	// returns nil when there is neither.
+	FindLatestView(ctx context.Context, accountID int64) (*View, error)
 	// FindLatestLocale returns the locale in which the owner of a character last refreshed its region.
 	FindLatestLocale(ctx context.Context, key int64) (game.Locale, error)
 	// RecordRequest reports false when the account already requested action within interval.

@@ -43,7 +43,10 @@ func (h CharacterHandler) ListCharacters(
 func (h CharacterHandler) RefreshCharacters(
 	ctx context.Context, request RefreshCharactersRequestObject,
 ) (RefreshCharactersResponseObject, error) {
-	view := newRosterView(ctx, request.Params.Region, request.Params.Locale)
+	view, err := h.getRefreshView(ctx, request.Params)
+	if err != nil {
+		return nil, err
+	}
 	if err := h.Characters.RequestRefresh(ctx, view); err != nil {
 		return nil, err
 	}
@@ -94,6 +97,13 @@ func (h CharacterHandler) NotifyRoster(ctx context.Context, view character.View)
 
 func newRosterView(ctx context.Context, region game.Region, locale game.Locale) character.View {
 	return character.View{AccountID: getAccountID(ctx), Region: region, Locale: locale}
+}
+
+func (h CharacterHandler) getRefreshView(ctx context.Context, params RefreshCharactersParams) (character.View, error) {
+	if params.Region == nil {
+		return h.Characters.GetLatestView(ctx, getAccountID(ctx))
+	}
+	return newRosterView(ctx, *params.Region, params.Locale), nil
 }
 
 func (h CharacterHandler) getCharacterList(ctx context.Context, view character.View) (CharacterList, error) {

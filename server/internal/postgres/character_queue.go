@@ -100,6 +100,20 @@ func (s *CharacterStore) ExpireRefreshes(ctx context.Context, accountID int64) e
 	return err
 }
 
+// FindLatestView implements character.QueueStore.
+func (s *CharacterStore) FindLatestView(ctx context.Context, accountID int64) (*character.View, error) {
+	rows, _ := s.pool.Query(ctx, `
+		SELECT account_id, region, coalesce(f.locale, $2)
+		FROM (SELECT * FROM roster_refreshes WHERE account_id = $1) f
+		FULL JOIN (SELECT * FROM characters WHERE account_id = $1) c USING (account_id, region)
+		GROUP BY account_id, region, f.locale
+		ORDER BY max(f.queued_at) DESC NULLS LAST, count(c.key) DESC, region
+		LIMIT 1`,
+		accountID, game.LocaleEnglish)
+	view, err := pgx.CollectOneRow(rows, pgx.RowToAddrOfStructByPos[character.View])
+	return view, replaceNoRows(err, nil)
+}
+
 // FindLatestLocale implements character.QueueStore.
 func (s *CharacterStore) FindLatestLocale(ctx context.Context, key int64) (game.Locale, error) {
 	locale := game.LocaleEnglish
