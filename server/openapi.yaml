@@ -252,7 +252,11 @@ paths:
       operationId: refreshCharacters
       summary: Starts a refresh, unless the account requested one in the last 10 seconds.
       parameters:
-        - $ref: '#/components/parameters/Region'
+        - name: region
+          in: query
+          description: Without it, the region and the locale are those of the account's latest refresh.
+          schema:
+            $ref: '#/components/schemas/Region'
         - $ref: '#/components/parameters/Locale'
       responses:
         '202':
