@@ -19,7 +19,7 @@ test('acceptance check 12: item names follow the data language while the menus s
 
     await app.openTab('Settings');
     await page.getByRole('button', { name: t('settings.dataLanguage') }).click();
-    await page.getByRole('radio', { name: /Deutsch/ }).click();
+    await page.getByRole('radio', { name: 'German' }).click();
     await app.openTab('Home');
     await openCharacter(page, 'Emberlyn', 'Gear');
 
