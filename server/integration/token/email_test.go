@@ -230,3 +230,13 @@ func TestMail_IsNotSentInPlainTextWithTheDefaultSecurity(t *testing.T) {
 
 	require.Empty(t, f.mailbox.ListMessages(playerAddress))
 }
+
+func TestUnsubscribeToken_IsNotLogged(t *testing.T) {
+	f := startServerWithMail(t)
+	f.requestCode()
+	_, token, _ := strings.Cut(f.getUnsubscribePath(), "token=")
+
+	f.server.NewClient("").Get(f.getUnsubscribePath())
+
+	require.NotContains(t, f.server.GetLog(), token)
+}

@@ -7,7 +7,7 @@
 <title>{{.Heading}}</title>
 </head>
 <body style="margin:0;padding:32px 20px;background:#03052E;color:#ECECF4;font:16px/24px -apple-system,Roboto,Arial,sans-serif">
-<div style="max-width:440px;margin:0 auto">
+<div style="max-width:440px;margin:0 auto;word-break:keep-all">
 <p style="margin:0 0 16px;color:#DBA1FF;font-size:20px;font-weight:700">Ninefold</p>
 <div style="padding:24px;border-radius:16px;background:#1C2050">
 <h1 style="margin:0 0 12px;color:#ECECF4;font-size:22px;line-height:28px">{{.Heading}}</h1>

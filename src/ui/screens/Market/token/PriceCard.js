@@ -11,14 +11,18 @@ import { useFormat } from 'ui/hooks/useFormat';
 import { Glyph } from 'ui/primitives/Glyph';
 import { Text } from 'ui/primitives/Text';
 import { PriceChange } from 'ui/widgets/PriceChange';
+import { HistorySkeleton } from './PriceCardSkeleton';
 import { PriceChart } from './PriceChart';
 
 /**
  * The price above its history. While a finger is on the chart, the heading shows the price at that point.
  *
- * @param {{snapshot: import('domain/tokenHistory').TokenSnapshot, alerts?: object[]}} props
+ * @param {object} props
+ * @param {import('domain/tokenHistory').TokenSnapshot} props.snapshot
+ * @param {import('domain/alerts').PriceAlert[]} [props.alerts]
+ * @param {boolean} props.isLoadingHistory
  */
-export function PriceCard({ snapshot, alerts }) {
+export function PriceCard({ snapshot, alerts, isLoadingHistory }) {
     const { t } = useTranslation();
     const { formatDateTime, formatNumber, formatRecentTime, formatTime } = useFormat();
     const entries = useTokenHistory(snapshot.region);
@@ -60,23 +64,29 @@ export function PriceCard({ snapshot, alerts }) {
                     </View>
                 )}
             </View>
-            <PriceChart points={points} alerts={alerts} onSelect={setSelectedPoint} />
-            {hasHistory ? (
-                <SegmentedControl
-                    stretch
-                    label={t('market.chart.rangeLabel')}
-                    options={Object.keys(HISTORY_RANGES).map((name) => ({
-                        value: name,
-                        label: t(`market.chart.ranges.${name}`)
-                    }))}
-                    value={rangeName}
-                    onChange={setRangeName}
-                    style={styles.ranges}
-                />
+            {!hasHistory && isLoadingHistory ? (
+                <HistorySkeleton style={styles.skeleton} />
             ) : (
-                <Text variant='caption' color={colors.textSecondary} align='center' style={styles.note}>
-                    {t('market.chart.firstPoint')}
-                </Text>
+                <>
+                    <PriceChart points={points} alerts={alerts} onSelect={setSelectedPoint} />
+                    {hasHistory ? (
+                        <SegmentedControl
+                            stretch
+                            label={t('market.chart.rangeLabel')}
+                            options={Object.keys(HISTORY_RANGES).map((name) => ({
+                                value: name,
+                                label: t(`market.chart.ranges.${name}`)
+                            }))}
+                            value={rangeName}
+                            onChange={setRangeName}
+                            style={styles.ranges}
+                        />
+                    ) : (
+                        <Text variant='caption' color={colors.textSecondary} align='center' style={styles.note}>
+                            {t('market.chart.firstPoint')}
+                        </Text>
+                    )}
+                </>
             )}
         </Card>
     );
@@ -94,6 +104,7 @@ const styles = StyleSheet.create({
     price: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     // The badge keeps its space, so the chart does not move under the finger.
     invisible: { opacity: 0 },
+    skeleton: { marginTop: spacing.md, marginBottom: 6 },
     note: { marginVertical: spacing.sm },
     ranges: { marginTop: spacing.xs }
 });

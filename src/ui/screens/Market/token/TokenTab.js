@@ -11,13 +11,17 @@ import { useTokenTab } from './useTokenTab';
 
 /** The token's price and history, and the player's alerts. */
 export function TokenTab() {
-    const { priceQuery, alertsQuery, bannerQuery, isRefreshing, refreshQueries } = useTokenTab();
+    const { priceQuery, alertsQuery, isLoadingHistory, bannerQuery, isRefreshing, refreshQueries } = useTokenTab();
 
     return (
         <ScreenScrollView onRefresh={refreshQueries} isRefreshing={isRefreshing}>
             <QueryBanner query={bannerQuery} />
             {priceQuery.data ? (
-                <PriceCard snapshot={priceQuery.data} alerts={alertsQuery.data?.alerts} />
+                <PriceCard
+                    snapshot={priceQuery.data}
+                    alerts={alertsQuery.data?.alerts}
+                    isLoadingHistory={isLoadingHistory}
+                />
             ) : (
                 <PricePlaceholder query={priceQuery} />
             )}

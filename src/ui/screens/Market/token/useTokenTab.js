@@ -26,5 +26,12 @@ export function useTokenTab() {
         refetch: refreshQueries
     };
 
-    return { priceQuery, alertsQuery, bannerQuery, isRefreshing, refreshQueries };
+    return {
+        priceQuery,
+        alertsQuery,
+        isLoadingHistory: historyQuery.isLoading,
+        bannerQuery,
+        isRefreshing,
+        refreshQueries
+    };
 }

@@ -78,6 +78,14 @@ describe('TokenTab', () => {
         expect(await screen.findByText(/The line starts with the next price/)).toBeOnTheScreen();
     });
 
+    it('does not call the history empty while it loads', async () => {
+        await renderTab({ 'GET /token/history': () => new Promise(() => {}) });
+
+        await screen.findByLabelText('214,380 gold');
+
+        expect(screen.queryByText(/The line starts with the next price/)).toBeNull();
+    });
+
     it('explains a region without a price', async () => {
         await renderTab({ 'GET /token': createProblem(404, 'token_price_unknown') });
 
