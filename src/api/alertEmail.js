@@ -65,6 +65,6 @@ function useEmailMutation(sendRequest) {
     const cache = useApiCache();
     return useMutation({
         mutationFn: (input) => sendRequest(api, input),
-        onSuccess: (subscription) => cache.update(EMAIL_PATH, () => subscription, {})
+        onSuccess: (subscription) => cache.replace(EMAIL_PATH, subscription, {})
     });
 }

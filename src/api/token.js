@@ -17,13 +17,7 @@ export function useTokenPrice() {
     const query = useApiQuery({ path: PRICE_PATH, isPublic: true, isLocalized: false, staleTime: PRICE_STALE_TIME_MS });
     const snapshot = query.data;
 
-    useLiveEvent('tokenPrice', (latest) => {
-        if (snapshot) {
-            cache.update(PRICE_PATH, () => latest, { region: latest.region });
-        } else {
-            cache.invalidate(PRICE_PATH);
-        }
-    });
+    useLiveEvent('tokenPrice', (latest) => cache.replace(PRICE_PATH, latest, { region: latest.region }));
 
     useLiveEvent('ready', () => {
         cache.invalidate(PRICE_PATH);

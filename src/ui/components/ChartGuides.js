@@ -30,6 +30,19 @@ export function ChartGuides({ layout, selectedPoint, highLabel, lowLabel, format
             <Svg width={width} height={height}>
                 <Line x1={0} x2={width} y1={high.y} y2={high.y} stroke={colors.border} />
                 <Line x1={0} x2={width} y1={low.y} y2={low.y} stroke={colors.border} />
+                {points.length === 1 && (
+                    <Line
+                        x1={1}
+                        x2={width}
+                        y1={marker.y}
+                        y2={marker.y}
+                        stroke={color}
+                        strokeOpacity={0.6}
+                        strokeWidth={2}
+                        strokeDasharray='1 7'
+                        strokeLinecap='round'
+                    />
+                )}
                 {referenceLines.map(({ y, isOffScale }, index) => (
                     <Line
                         key={index}
