@@ -4,6 +4,7 @@ import { useApi } from 'api/client';
 import { useWeek } from 'api/gamedata';
 import { useLiveEvent } from 'api/live';
 import { useApiCache, useApiQuery } from 'api/queries';
+import { useQueryCache } from 'api/queryCache';
 import { applyRefreshedCharacter, updateCharacter } from 'domain/roster';
 import { MINUTE_MS } from 'domain/time';
 import { rollOverCharacters } from 'domain/vault';
@@ -14,10 +15,15 @@ import { useDataLocale, useRegion } from 'stores/settings';
 
 export const CHARACTERS_PATH = '/characters';
 
-const ROSTER_STALE_TIME_MS = MINUTE_MS;
+const ROSTER_QUERY = { path: CHARACTERS_PATH, staleTime: MINUTE_MS };
 
 /** Every update restarts the interval, so nothing is polled while the socket delivers rows. */
 const POLL_INTERVAL_MS = 1500;
+
+/** Returns the path of one character. Ids are opaque and not limited to ASCII. */
+export function getCharacterPath(characterId) {
+    return `${CHARACTERS_PATH}/${encodeURIComponent(characterId)}`;
+}
 
 /**
  * Reads the account's roster in the current region, with each vault rolled over at the weekly reset. While rows are
@@ -32,8 +38,7 @@ export function useCharacters() {
         [weekStart]
     );
     return useApiQuery({
-        path: CHARACTERS_PATH,
-        staleTime: ROSTER_STALE_TIME_MS,
+        ...ROSTER_QUERY,
         select: rollOverRoster,
         refetchInterval: ({ state }) => (state.data?.pendingCount > 0 && !state.error ? POLL_INTERVAL_MS : false)
     });
@@ -56,6 +61,20 @@ export function useRosterUpdates() {
         }
         previousWeekStartRef.current = weekStart;
     }, [cache, weekStart]);
+}
+
+/** Deletes the cached details of each unavailable character, as the publisher's terms require. */
+export function useUnavailableCharacterCleanup() {
+    const { removePathQueries } = useQueryCache();
+    const { data: unavailableIds } = useApiQuery({ ...ROSTER_QUERY, select: listUnavailableIds });
+
+    useEffect(() => {
+        unavailableIds?.map(getCharacterPath).forEach((path) => [path, `${path}/loadout`].forEach(removePathQueries));
+    }, [removePathQueries, unavailableIds]);
+}
+
+function listUnavailableIds(roster) {
+    return roster.characters.filter(({ status }) => status === 'unavailable').map(({ id }) => id);
 }
 
 function useRosterRequest(path, getRoster) {
@@ -95,7 +114,7 @@ export function useSetCharacterPreference({ onError }) {
     return useMutation({
         /** @param {{characterId: string, name: 'pinned' | 'hidden', value: boolean}} preference */
         mutationFn: ({ characterId, name, value }) =>
-            api.patch(`/characters/${encodeURIComponent(characterId)}/preferences`, { [name]: value }),
+            api.patch(`${getCharacterPath(characterId)}/preferences`, { [name]: value }),
         onMutate: setCachedValue,
         // A poll that was in flight can have restored the old value.
         onSuccess: (_response, preference) => setCachedValue(preference),

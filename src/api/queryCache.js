@@ -54,6 +54,7 @@ export function createQueryCache(storage) {
         queryClient,
         persistQuery: persister.persisterFn,
         removeExpiredQueries: () => persister.persisterGc().catch(ignoreCacheFailure),
+        removePathQueries: (path) => removeQueries({ queryKey: [{ path }] }).catch(ignoreCacheFailure),
         removeAccountQueries: () => removeQueries(ACCOUNT_QUERIES),
         removeAllQueries: () => removeQueries().catch(ignoreCacheFailure)
     };

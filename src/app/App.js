@@ -1,5 +1,5 @@
 import { usePendingRevocation, useRefetchOnSessionChange } from 'api/auth';
-import { useRosterUpdates } from 'api/characters';
+import { useRosterUpdates, useUnavailableCharacterCleanup } from 'api/characters';
 import { useLiveConnection } from 'api/live';
 import { AppProviders } from 'app/AppProviders';
 import { ExpiredSessionDialog } from 'app/ExpiredSessionDialog';
@@ -29,6 +29,7 @@ export function App({ services }) {
 function AppEffects() {
     useLiveConnection();
     useRosterUpdates();
+    useUnavailableCharacterCleanup();
     usePendingRevocation();
     useRefetchOnSessionChange();
     useStorageMaintenance();

@@ -3,7 +3,7 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { useEffect, useState } from 'react';
 import { AppState, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApiClientContext, createApiClient } from 'api/client';
 import { createQueryCache, QueryCacheContext, useQueryCache } from 'api/queryCache';
@@ -12,6 +12,7 @@ import { navigationTheme, paperTheme } from 'app/libraryThemes';
 import { colors } from 'assets/theme';
 import { loadDeviceState } from 'stores/deviceState';
 import { ServicesContext } from 'stores/services';
+import { ModalHost } from 'ui/components/ModalLayer';
 import { ToastHost } from 'ui/components/ToastHost';
 
 /** Loads the device's state, then renders its children inside every context that a screen needs. */
@@ -51,7 +52,7 @@ export function AppProviders({ services, children }) {
     );
 }
 
-/** The portal host is inside the navigation container, so a sheet can navigate. Toasts are above both. */
+/** ModalHost is inside the navigation container, so a sheet can navigate. Toasts are above both. */
 function InterfaceProviders({ children }) {
     const { removeAllQueries } = useQueryCache();
     const navigationRef = useNavigationContainerRef();
@@ -68,7 +69,7 @@ function InterfaceProviders({ children }) {
                         onReady={trackTabBar}
                         onStateChange={trackTabBar}
                     >
-                        <Portal.Host>{children}</Portal.Host>
+                        <ModalHost>{children}</ModalHost>
                     </NavigationContainer>
                 </ErrorBoundary>
                 <ToastHost isTabBarVisible={isTabBarVisible} />

@@ -5,8 +5,11 @@ import { matchesSearch } from 'domain/search';
 /** From this many characters, Home offers the name filter and collapses the low levels. */
 export const LONG_ROSTER_LENGTH = 10;
 
+/** localeCompare would construct a collator for every comparison on Android. */
+const nameCollator = new Intl.Collator();
+
 const compareDescending = (getValue) => (a, b) => (getValue(b) ?? -1) - (getValue(a) ?? -1);
-const compareNames = (a, b) => a.name.localeCompare(b.name);
+const compareNames = (a, b) => nameCollator.compare(a.name, b.name);
 const compareLevels = compareDescending((character) => character.level);
 const compareItemLevels = compareDescending((character) => character.itemLevel);
 

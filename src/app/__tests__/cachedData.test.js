@@ -125,6 +125,21 @@ test('deletes responses that are older than 30 days, also those that no screen r
     await waitFor(() => expect(getStoredText(services)).not.toContain('Emberlyn'));
 });
 
+test("deletes a character's cached details once it is unavailable", async () => {
+    const services = await cacheRoster();
+    const queryKey = [{ scope: 'account', accountId: '1', path: '/characters/eu-draenor-emberlyn' }];
+    const state = { data: { gear: 'Crown of Embers' }, dataUpdatedAt: Date.now() };
+    await services.storage.setItem(
+        'query-details',
+        JSON.stringify({ buster: '1', queryHash: 'details', queryKey, state })
+    );
+    const roster = createRoster([createCharacter('Emberlyn', { status: 'unavailable' })]);
+
+    await reopenApp(services, 10 * MINUTE_MS, { 'GET /characters': roster });
+
+    await waitFor(() => expect(getStoredText(services)).not.toContain('Crown of Embers'));
+});
+
 test('tells the player about a damaged stored entry', async () => {
     const services = await cacheRoster();
     await services.storage.setItem('store/settings/region', '{');

@@ -3,11 +3,11 @@ import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durations, gradients, radii, spacing } from 'assets/theme';
 import { IconButton } from 'ui/components/IconButton';
+import { ModalLayer } from 'ui/components/ModalLayer';
 import { Gradient } from 'ui/primitives/Gradient';
 import { Text } from 'ui/primitives/Text';
 
@@ -27,7 +27,7 @@ const DISMISS_DRAG_DISTANCE = 80;
  * @param {boolean} [props.fullHeight]
  */
 export function BottomSheet({ visible, ...sheetProps }) {
-    // A keyboard that is already open would cover the sheet. Portal mounts the sheet's own fields after this.
+    // A keyboard that is already open would cover the sheet. The sheet's own fields mount after this.
     useLayoutEffect(() => {
         if (visible) {
             Keyboard.dismiss();
@@ -38,9 +38,9 @@ export function BottomSheet({ visible, ...sheetProps }) {
         return null;
     }
     return (
-        <Portal>
+        <ModalLayer>
             <OpenSheet {...sheetProps} />
-        </Portal>
+        </ModalLayer>
     );
 }
 
@@ -58,7 +58,7 @@ function OpenSheet({ onClose, title, label, scrollable = true, fullHeight = fals
     }, [onClose]);
 
     return (
-        <KeyboardAvoidingView behavior='padding' aria-modal style={[styles.overlay, { paddingTop: insets.top }]}>
+        <KeyboardAvoidingView behavior='padding' style={[styles.overlay, { paddingTop: insets.top }]}>
             <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
                 <Pressable
                     role='button'

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 import { colors, radii, spacing } from 'assets/theme';
 import { Button } from 'ui/components/Button';
+import { ModalLayer } from 'ui/components/ModalLayer';
 import { Text } from 'ui/primitives/Text';
 
 /**
@@ -23,12 +24,11 @@ export function ConfirmDialog(props) {
     const { visible, title, message, confirmLabel, cancelLabel, destructive, loading, onConfirm, onCancel } = props;
     const { t } = useTranslation();
 
-    // Portals stack in mount order, so mounting on demand puts the dialog above an open sheet.
     if (!visible) {
         return null;
     }
     return (
-        <Portal>
+        <ModalLayer>
             <Dialog visible onDismiss={onCancel} style={styles.dialog}>
                 <View role='alertdialog' aria-label={title} style={styles.content}>
                     <Text variant='heading' role='heading' style={styles.title}>
@@ -52,7 +52,7 @@ export function ConfirmDialog(props) {
                     </View>
                 </View>
             </Dialog>
-        </Portal>
+        </ModalLayer>
     );
 }
 

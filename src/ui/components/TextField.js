@@ -39,7 +39,7 @@ export function TextField({ control, name, label, hint, errorValues, style, ...i
                 {...inputProps}
             />
             {errorMessage ? (
-                <Text variant='caption' color={colors.negative} role='alert' aria-live='polite'>
+                <Text variant='caption' color={colors.negative} role='alert' accessibilityLiveRegion='polite'>
                     {errorMessage}
                 </Text>
             ) : (

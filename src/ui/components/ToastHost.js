@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from 'assets/theme';
@@ -10,32 +11,49 @@ const DURATION_WITH_ACTION_MS = 7000;
 const TAB_BAR_CLEARANCE = 84;
 
 /**
- * Displays the toast that showToast set, in front of any sheet.
+ * Displays the toast that showToast set, in front of any sheet and above the keyboard.
  *
  * @param {{isTabBarVisible: boolean}} props
  */
 export function ToastHost({ isTabBarVisible }) {
     const toast = useToastStore((state) => state.toast);
+    // KeyboardAvoidingView stays mounted: it would miss a keyboard that opened before it.
+    return (
+        <KeyboardAvoidingView behavior='padding' style={[StyleSheet.absoluteFill, styles.layer]}>
+            <View style={styles.layer}>
+                {toast && <Toast key={toast.id} toast={toast} isTabBarVisible={isTabBarVisible} />}
+            </View>
+        </KeyboardAvoidingView>
+    );
+}
+
+function Toast({ toast, isTabBarVisible }) {
+    const { id, message, actionLabel, onAction, clearance = 0 } = toast;
     const insets = useSafeAreaInsets();
-    if (!toast) {
-        return null;
-    }
-    const clearance = (isTabBarVisible ? TAB_BAR_CLEARANCE : spacing.sm) + (toast.clearance ?? 0);
+    const paddingBottom = insets.bottom + (isTabBarVisible ? TAB_BAR_CLEARANCE : spacing.sm) + clearance;
+
+    // TalkBack reads the Snackbar's live region. VoiceOver has no live regions.
+    useEffect(() => {
+        if (Platform.OS === 'ios') {
+            AccessibilityInfo.announceForAccessibility(message);
+        }
+    }, [message]);
+
     return (
         <Snackbar
-            key={toast.id}
             visible
-            duration={toast.onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}
-            onDismiss={() => dismissToast(toast.id)}
-            action={toast.onAction && { label: toast.actionLabel, onPress: toast.onAction }}
-            wrapperStyle={{ paddingBottom: insets.bottom + clearance }}
+            duration={onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}
+            onDismiss={() => dismissToast(id)}
+            action={onAction && { label: actionLabel, onPress: onAction }}
+            wrapperStyle={{ paddingBottom }}
             style={styles.toast}
         >
-            <Text role='alert'>{toast.message}</Text>
+            <Text role='alert'>{message}</Text>
         </Snackbar>
     );
 }
 
 const styles = StyleSheet.create({
+    layer: { flex: 1, pointerEvents: 'box-none' },
     toast: { marginHorizontal: spacing.screen, borderRadius: radii.md, borderWidth: 1, borderColor: colors.outline }
 });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { renderScreen } from 'dev/testing/renderApp';
 import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
 import { OptionSheet } from '../OptionSheet';
 
 afterEach(() => jest.restoreAllMocks());
@@ -16,6 +17,18 @@ test("closes on Android's back button and consumes the press", async () => {
 
     expect(results).toContain(true);
     expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('hides the screen behind it from screen readers', async () => {
+    await renderScreen(
+        <View>
+            <Button label='Behind' />
+            <BottomSheet visible title='Details' />
+        </View>
+    );
+    await screen.findByText('Details');
+
+    expect(screen.queryByRole('button', { name: 'Behind' })).toBeNull();
 });
 
 test('filters the options of a searchable sheet', async () => {

@@ -1,7 +1,7 @@
 import { PinIcon } from '@solar-icons/react-native/bold/pin';
 import { AltArrowRightIcon } from '@solar-icons/react-native/linear/alt-arrow-right';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, qualityColors, spacing } from 'assets/theme';
 import { getWaitingSlotCount, SLOTS_PER_VAULT } from 'domain/vault';
@@ -115,10 +115,11 @@ function LoadedRow({ character, maxLevel, onOpen, onShowActions, isFirst, isLast
                     )}
                     {stats.map(({ key, value, color }) => (
                         <Text key={key} variant='caption' color={colors.textSecondary}>
-                            <Text weight='semibold' color={color}>
-                                {formatNumber(value)}
-                            </Text>{' '}
-                            {t(`home.row.${key}`)}
+                            <Trans
+                                i18nKey={`home.row.${key}`}
+                                values={{ value: formatNumber(value) }}
+                                components={{ value: <Text weight='semibold' color={color} /> }}
+                            />
                         </Text>
                     ))}
                 </View>
