@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from 'assets/theme';
 import { dismissToast, useToastStore } from 'stores/toast';
+import { useIsModalOpen } from 'ui/components/ModalLayer';
 import { Text } from 'ui/primitives/Text';
 
 const DURATION_MS = 4000;
@@ -11,7 +12,7 @@ const DURATION_WITH_ACTION_MS = 7000;
 const TAB_BAR_CLEARANCE = 84;
 
 /**
- * Displays the toast that showToast set, in front of any sheet and above the keyboard.
+ * Displays the toast that showToast set, above the keyboard, or at the top of the screen while a sheet is open.
  *
  * @param {{isTabBarVisible: boolean}} props
  */
@@ -30,6 +31,7 @@ export function ToastHost({ isTabBarVisible }) {
 function Toast({ toast, isTabBarVisible }) {
     const { id, message, actionLabel, onAction, clearance = 0 } = toast;
     const insets = useSafeAreaInsets();
+    const isModalOpen = useIsModalOpen();
     const paddingBottom = insets.bottom + (isTabBarVisible ? TAB_BAR_CLEARANCE : spacing.sm) + clearance;
 
     // TalkBack reads the Snackbar's live region. VoiceOver has no live regions.
@@ -45,7 +47,7 @@ function Toast({ toast, isTabBarVisible }) {
             duration={onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}
             onDismiss={() => dismissToast(id)}
             action={onAction && { label: actionLabel, onPress: onAction }}
-            wrapperStyle={{ paddingBottom }}
+            wrapperStyle={isModalOpen ? { top: insets.top } : { paddingBottom }}
             style={styles.toast}
         >
             <Text role='alert'>{message}</Text>

@@ -150,6 +150,7 @@ describe('roster control', () => {
 
         await pressButton('Pin and hide, 1 hidden');
         await pressButton('Show Emberlyn');
+        await pressButton('Close');
 
         expect(await screen.findByRole('button', { name: /^Emberlyn, Fire Mage/ })).toBeOnTheScreen();
     });
