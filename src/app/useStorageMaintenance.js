@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { useQueryCache } from 'api/queryCache';
 import { useStorageStatusStore } from 'stores/persistence';
 import { showToast } from 'stores/toast';
+import { clearExpiredWatchItemData } from 'stores/watchlist';
 
 /** The cleanup parses every cached response, so it waits until the first screen has loaded. */
 const CLEANUP_DELAY_MS = 3000;
 
-/** Deletes cached responses that are past retention, and tells the player about entries that could not be read. */
+/** Deletes publisher data that is past retention, and tells the player about entries that could not be read. */
 export function useStorageMaintenance() {
     const { t } = useTranslation();
     const { removeExpiredQueries } = useQueryCache();
     const hasReadFailure = useStorageStatusStore((state) => state.hasReadFailure);
 
     useEffect(() => {
-        const timer = setTimeout(removeExpiredQueries, CLEANUP_DELAY_MS);
+        const timer = setTimeout(() => {
+            removeExpiredQueries();
+            clearExpiredWatchItemData();
+        }, CLEANUP_DELAY_MS);
         return () => clearTimeout(timer);
     }, [removeExpiredQueries]);
 

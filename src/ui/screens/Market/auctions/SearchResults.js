@@ -1,0 +1,169 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { usePriceHistory } from 'api/auctions';
+import { colors, radii, spacing } from 'assets/theme';
+import { getItemKey, getQualifier, isRealmRequired } from 'domain/auctions';
+import { useIsOnline } from 'stores/network';
+import { Button } from 'ui/components/Button';
+import { getRowPosition } from 'ui/components/CardRow';
+import { EmptyState } from 'ui/components/EmptyState';
+import { screenContentStyle } from 'ui/components/ScreenScrollView';
+import { Skeleton } from 'ui/components/Skeleton';
+import { SkeletonRows } from 'ui/components/SkeletonRows';
+import { useFormat } from 'ui/hooks/useFormat';
+import { Text } from 'ui/primitives/Text';
+import { ItemSheet } from 'ui/screens/Market/items/ItemSheet';
+import { MarketStatusNotice } from 'ui/screens/Market/items/MarketStatusNotice';
+import { PriceHistory } from 'ui/screens/Market/items/PriceHistory';
+import { QueryBanner } from 'ui/widgets/QueryBanner';
+import { QueryPlaceholder, QueryView } from 'ui/widgets/QueryView';
+import { ResultRow } from './ResultRow';
+import { useSearchResults } from './useSearchResults';
+import { useSnapshotSubtitle } from './useSnapshotSubtitle';
+
+/**
+ * The results of one query in one market, and the sheet of the tapped item.
+ *
+ * @param {object} props
+ * @param {import('domain/auctions').Market} props.market
+ * @param {string} props.query
+ * @param {string} [props.realmSlug]
+ * @param {boolean} props.isEnabled
+ * @param {() => void} props.onChooseRealm Called for an item that has no price without a realm.
+ * @param {(text: string | null) => void} props.onSubtitleChange
+ */
+export function SearchResults(props) {
+    const { market, query, onChooseRealm, onSubtitleChange } = props;
+    const { search, items, status, totalCount, isWatched, toggleWatch, loadMore } = useSearchResults(props);
+    const isOnline = useIsOnline();
+    const listRef = useRef(null);
+    const [openItemKey, setOpenItemKey] = useState(null);
+    const openItem = items.find((item) => getItemKey(item) === openItemKey);
+    const isPriceKnown = status?.prices === 'ready';
+    useSnapshotSubtitle(status, onSubtitleChange);
+
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [query]);
+
+    return (
+        <>
+            <FlatList
+                ref={listRef}
+                data={items}
+                keyExtractor={getItemKey}
+                keyboardShouldPersistTaps='handled'
+                keyboardDismissMode='on-drag'
+                aria-busy={search.isPlaceholderData}
+                style={search.isPlaceholderData && styles.outdated}
+                contentContainerStyle={screenContentStyle}
+                renderItem={({ item, index }) => (
+                    <ResultRow
+                        {...getRowPosition(index, items.length)}
+                        item={item}
+                        market={market}
+                        qualifier={getQualifier(item, items)}
+                        isPriceKnown={isPriceKnown}
+                        isWatched={isWatched(item)}
+                        onOpen={isRealmRequired(item, market) ? onChooseRealm : setOpenItemKey}
+                        onToggleWatch={toggleWatch}
+                    />
+                )}
+                ListHeaderComponent={
+                    <>
+                        {!search.isFetchNextPageError && <QueryBanner query={search} style={styles.notice} />}
+                        {isOnline && <MarketStatusNotice status={status} style={styles.notice} />}
+                    </>
+                }
+                ListEmptyComponent={<EmptyResults search={search} query={query} status={status} />}
+                ListFooterComponent={
+                    items.length > 0 && (
+                        <ResultsFooter
+                            search={search}
+                            shownCount={items.length}
+                            totalCount={totalCount}
+                            onLoadMore={loadMore}
+                        />
+                    )
+                }
+            />
+            {openItem && (
+                <ItemSheet
+                    item={openItem}
+                    line={market.line}
+                    isPriceKnown={isPriceKnown}
+                    isWatched={isWatched(openItem)}
+                    onToggleWatch={() => toggleWatch(openItem)}
+                    onClose={() => setOpenItemKey(null)}
+                >
+                    <FetchedPriceHistory market={market} item={openItem} />
+                </ItemSheet>
+            )}
+        </>
+    );
+}
+
+function EmptyResults({ search, query, status }) {
+    const { t } = useTranslation();
+    if (!search.data || search.isPlaceholderData) {
+        return <QueryPlaceholder compact query={search} skeleton={<SkeletonRows count={6} />} errorArea='auctions' />;
+    }
+    return (
+        <EmptyState
+            compact
+            glyph='spyglass'
+            title={t('auctions.search.emptyTitle', { query })}
+            message={t(
+                status.catalog === 'ready' ? 'auctions.search.emptyMessage' : 'auctions.search.emptyWhileLoading'
+            )}
+            style={styles.empty}
+        />
+    );
+}
+
+function ResultsFooter({ search, shownCount, totalCount, onLoadMore }) {
+    const { t } = useTranslation();
+    const { formatNumber } = useFormat();
+    const isOnline = useIsOnline();
+    const counts = { shown: formatNumber(shownCount), total: formatNumber(totalCount) };
+    return (
+        <View style={styles.footer}>
+            {search.hasNextPage && (
+                <Button
+                    variant='secondary'
+                    label={t('auctions.search.loadMore')}
+                    loading={search.isFetchingNextPage}
+                    disabled={!isOnline}
+                    onPress={onLoadMore}
+                />
+            )}
+            <Text
+                variant='caption'
+                align='center'
+                aria-live='polite'
+                color={search.isFetchNextPageError ? colors.negative : colors.textSecondary}
+            >
+                {search.isFetchNextPageError
+                    ? t('auctions.search.loadMoreFailed')
+                    : t('auctions.search.showing', counts)}
+            </Text>
+        </View>
+    );
+}
+
+function FetchedPriceHistory({ market, item }) {
+    const query = usePriceHistory(market, item);
+    return (
+        <QueryView compact query={query} skeleton={<Skeleton height={196} radius={radii.lg} />}>
+            {(history) => <PriceHistory history={history} />}
+        </QueryView>
+    );
+}
+
+const styles = StyleSheet.create({
+    outdated: { opacity: 0.6 },
+    notice: { marginBottom: spacing.md },
+    empty: { flexGrow: 0 },
+    footer: { gap: spacing.md, marginTop: spacing.md }
+});
