@@ -36,10 +36,11 @@ func seedAuctionHistory(ctx context.Context, publisher *standin.Server, app *app
 func seedRegionAuctionHistory(
 	ctx context.Context, publisher *standin.Server, app *application.Application, region game.Region,
 ) error {
+	realmID := standin.Realms[0].ID
 	pathsByMarket := map[auction.Market][]string{
 		{Region: region, Kind: auction.KindCommodities}: {standin.CommoditiesPath},
-		{Region: region, Kind: auction.KindRealm, PublisherID: standin.FirstConnectedRealmID}: {
-			fmt.Sprintf(standin.RealmAuctionsPath, standin.FirstConnectedRealmID),
+		{Region: region, Kind: auction.KindRealm, PublisherID: realmID}: {
+			fmt.Sprintf(standin.RealmAuctionsPath, realmID),
 		},
 	}
 	ruleset := app.Auctions.ListRulesets(region)[0]

@@ -5,14 +5,9 @@ import (
 	"fmt"
 	"slices"
 	"strconv"
-	"strings"
 )
 
-const (
-	// FirstConnectedRealmID is the id of each region's first connected realm. The others follow it.
-	FirstConnectedRealmID = 1403
-	maxSearchResultCount  = 1000
-)
+const maxSearchResultCount = 1000
 
 // SetItems replaces the catalog of a namespace: "static", "static-forever" or "static-classic1x". The items are
 // ordered by id. They are for sale only through SetAuctions.
@@ -95,17 +90,12 @@ func servePetIndex(r *apiRequest) any {
 	return object{"pets": pets}
 }
 
-func serveConnectedRealmSearch(r *apiRequest) any {
-	slugReplacer := strings.NewReplacer(" ", "-", "-", "", "'", "", "(", "", ")", "")
+// serveConnectedRealmSearch makes each realm its own connected realm, with the same id.
+func serveConnectedRealmSearch(*apiRequest) any {
 	var results []object
-	for index, names := range auctionRealmsByRegion[string(r.region)] {
-		var realms []object
-		for _, name := range names {
-			realms = append(realms, object{
-				"slug": slugReplacer.Replace(strings.ToLower(name)), "name": newText(name, name, name).buildTranslations(),
-			})
-		}
-		results = append(results, object{"data": object{"id": FirstConnectedRealmID + index, "realms": realms}})
+	for _, realm := range Realms {
+		realms := []object{{"id": realm.ID, "slug": realm.Slug, "name": realm.Name.buildTranslations()}}
+		results = append(results, object{"data": object{"id": realm.ID, "realms": realms}})
 	}
 	return object{"page": 1, "pageSize": len(results), "results": results}
 }

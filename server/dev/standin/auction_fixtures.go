@@ -85,14 +85,6 @@ var auctionPets = []Item{
 	{ID: 4003, Name: newText("River Frog", "Flussfrosch", "강개구리"), basePrice: 4000},
 }
 
-// Realms in one row share an auction house. The first row of a region has the id FirstConnectedRealmID.
-var auctionRealmsByRegion = map[string][][]string{
-	"us": {{"Stormrage"}, {"Area 52"}, {"Kel'Thuzad"}, {"Azjol-Nerub", "Khaz Modan"}, {"Illidan"}, {"Proudmoore"}},
-	"eu": {{"Silvermoon"}, {"Draenor"}, {"Aggra (Português)", "Grim Batol"}, {"Kazzak"}, {"Blackhand"}, {"Hyjal"}},
-	"kr": {{"Azshara"}, {"Hyjal", "Hellscream"}},
-	"tw": {{"Shadowmoon"}, {"Wrathbringer", "Arthas"}},
-}
-
 // buildAuctionItems returns the items of every family, ordered by id from firstID. Later materials are rarer and
 // dearer, and every ninth item is never for sale.
 func buildAuctionItems(firstID int) []Item {

@@ -23,18 +23,15 @@ const (
 	commonQuality    = "COMMON"
 )
 
-// translatedNames is a name in every language. A missing translation decodes as "".
-type translatedNames map[game.Locale]string
-
 // compact returns the names as auction.CatalogItem.Names describes them, or nil without an English name.
-func (n translatedNames) compact() map[game.Locale]string {
-	english := n[game.LocaleEnglish]
+func (t translations) compact() map[game.Locale]string {
+	english := t[game.LocaleEnglish]
 	if english == "" {
 		return nil
 	}
 	names := map[game.Locale]string{game.LocaleEnglish: english}
 	for _, locale := range game.Locales {
-		if name := n[locale]; name != "" && name != english {
+		if name := t[locale]; name != "" && name != english {
 			names[locale] = name
 		}
 	}
@@ -49,9 +46,9 @@ type searchPageJSON[T any] struct {
 }
 
 type catalogItemJSON struct {
-	ID      int32           `json:"id"`
-	Name    translatedNames `json:"name"`
-	Level   int             `json:"level"`
+	ID      int32        `json:"id"`
+	Name    translations `json:"name"`
+	Level   int          `json:"level"`
 	Quality struct {
 		Type string `json:"type"`
 	} `json:"quality"`
@@ -107,9 +104,9 @@ func (c *Client) FetchRealms(ctx context.Context, region game.Region) ([]auction
 	var body searchPageJSON[struct {
 		ID     int `json:"id"`
 		Realms []struct {
-			Slug         string          `json:"slug"`
-			Name         translatedNames `json:"name"`
-			IsTournament bool            `json:"is_tournament"`
+			Slug         string       `json:"slug"`
+			Name         translations `json:"name"`
+			IsTournament bool         `json:"is_tournament"`
 		} `json:"realms"`
 	}]
 	req := newSearchRequest(region, namespaceDynamic, "connected-realm")
@@ -135,8 +132,8 @@ func (c *Client) FetchRealms(ctx context.Context, region game.Region) ([]auction
 func (c *Client) fetchPetCatalog(ctx context.Context, region game.Region) (auction.CatalogPage, error) {
 	var body struct {
 		Pets []struct {
-			ID   int32           `json:"id"`
-			Name translatedNames `json:"name"`
+			ID   int32        `json:"id"`
+			Name translations `json:"name"`
 		} `json:"pets"`
 	}
 	req := request{region: region, namespace: namespaceStatic, path: "/data/wow/pet/index"}
