@@ -32,6 +32,11 @@ test('a long roster and its controls', async ({ app, page, t, capture }) => {
     await expect(getButton(page, t('home.manage.title'))).toBeAttached();
     await capture('roster-full', { fullHeight: true });
 
+    await getButton(page, t('home.lowLevel', { count: 38, maxLevel: 90 })).click();
+    await getRow(page, 'Ashgrove').scrollIntoViewIfNeeded();
+    await capture('low-levels');
+    await getButton(page, t('home.lowLevel', { count: 38, maxLevel: 90 })).click();
+
     await getButton(page, t('home.manage.title')).click();
     await getButton(page, t('home.actions.hideNamed', { name: 'Nightjar' })).click();
     await capture('manage');
@@ -100,6 +105,15 @@ test('a guest, and Weekly Reset', async ({ app, page, t, capture }) => {
 
     await app.setOnline(false);
     await capture('weekly-reset-offline');
+});
+
+test('the error boundary', async ({ app, page, t, capture }) => {
+    const headers = { 'Access-Control-Allow-Origin': '*' };
+    await page.route(`${app.apiUrl}/affixes?*`, (route) => route.fulfill({ headers, json: { affixes: [null] } }));
+    await app.continueAsGuest();
+    await app.openTab('Home');
+    await expect(page.getByText(t('common.states.crashTitle'))).toBeVisible();
+    await capture('crash');
 });
 
 test.describe('in a region without characters', () => {

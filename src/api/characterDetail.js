@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { getCharacterPath } from 'api/characters';
 import { useApiQuery } from 'api/queries';
 import { SECOND_MS } from 'domain/time';
 
@@ -38,7 +39,7 @@ function keepLoadedSections(previousDetail, detail) {
  */
 export function useCharacterDetail({ id, status, lastLogoutAt }) {
     const query = useApiQuery({
-        path: `/characters/${encodeURIComponent(id)}`,
+        path: getCharacterPath(id),
         // The character can have logged out since it was last open, and the server answers from its database.
         staleTime: 0,
         structuralSharing: keepLoadedSections,

@@ -32,7 +32,7 @@ export function createApiClient(apiUrl) {
         shouldResetTimeout: true
     });
 
-    client.interceptors.response.use(undefined, (error) => {
+    client.interceptors.response.use(rejectNonJsonBody, (error) => {
         // The error of a retried request has already been converted.
         if (!axios.isAxiosError(error) || axios.isCancel(error)) {
             throw error;
@@ -45,6 +45,14 @@ export function createApiClient(apiUrl) {
     });
 
     return client;
+}
+
+/** A proxy or a Wi-Fi login page can answer 200 with HTML, which must not replace cached data. */
+function rejectNonJsonBody(response) {
+    if (typeof response.data === 'string' && response.data !== '') {
+        throw new ApiError({ message: `The response of ${response.config.url} is not JSON` });
+    }
+    return response;
 }
 
 export const ApiClientContext = createContext(null);

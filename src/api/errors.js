@@ -12,7 +12,7 @@ function getErrorKind({ response, code }) {
 
 /** A failed request. It omits the request's headers, so it cannot carry the session token into a log. */
 export class ApiError extends Error {
-    /** @param {import('axios').AxiosError} axiosError */
+    /** @param {Partial<import('axios').AxiosError>} axiosError */
     constructor(axiosError) {
         super(axiosError.response?.data?.detail ?? axiosError.message);
         this.name = 'ApiError';

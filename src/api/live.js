@@ -32,24 +32,19 @@ export function useLiveConnection() {
 }
 
 /**
- * Calls `listener` with the data of each server event of `type`, until the returned function is called.
+ * Calls `listener` with the data of each server event of `type` while the component is mounted.
  * The type "ready" is sent on every connection: events from before it were missed.
  *
  * @param {string} type
  * @param {(data: any) => void} listener
  */
-export function subscribeToLiveEvent(type, listener) {
-    const filterEvent = (event) => event.type === type && listener(event.data);
-    listeners.add(filterEvent);
-    return () => {
-        listeners.delete(filterEvent);
-    };
-}
-
-/** Subscribes to events of `type` while the component is mounted. See subscribeToLiveEvent. */
 export function useLiveEvent(type, listener) {
     const onEvent = useEffectEvent(listener);
-    useEffect(() => subscribeToLiveEvent(type, (data) => onEvent(data)), [type]);
+    useEffect(() => {
+        const filterEvent = (event) => event.type === type && onEvent(event.data);
+        listeners.add(filterEvent);
+        return () => listeners.delete(filterEvent);
+    }, [type]);
 }
 
 /** Adds the events of this device's `pushToken` to the socket, or removes them for null. */

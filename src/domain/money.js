@@ -1,4 +1,4 @@
-export const COPPER_PER_SILVER = 100;
+const COPPER_PER_SILVER = 100;
 export const COPPER_PER_GOLD = 10_000;
 
 /**

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { confirmWrite } from 'stores/persistence';
@@ -17,8 +16,6 @@ const sessionSchema = z.object({
 const INITIAL_STATE = { session: null, isSignInOpen: false };
 
 export const useSessionStore = create(() => INITIAL_STATE);
-
-const signOutListeners = new Set();
 
 /** @returns {Session | null} Null for a guest. An expired session stays, so that its cached data still shows. */
 export function useSession() {
@@ -43,9 +40,8 @@ export async function saveSession(secureStorage, response) {
     useSessionStore.setState({ session: { ...session, isExpired: false } });
 }
 
-/** Runs the sign-out listeners, then removes the session from memory and from the keychain. */
+/** Removes the session from memory and from the keychain. */
 export async function removeSession(secureStorage) {
-    await Promise.allSettled([...signOutListeners].map(async (listener) => listener()));
     useSessionStore.setState({ session: null });
     await confirmWrite(secureStorage.removeItem(SESSION_KEY));
 }
@@ -66,19 +62,4 @@ export function openSignIn() {
 /** Closes the sign-in sheet. */
 export function closeSignIn() {
     useSessionStore.setState({ isSignInOpen: false });
-}
-
-/**
- * Calls `listener` when the player signs out, deletes the account or switches to another one. Sign-out waits for
- * it and also works offline, so it should do only local work.
- *
- * @param {() => void | Promise<void>} listener
- */
-export function useSignOutListener(listener) {
-    const onSignOut = useEffectEvent(listener);
-    useEffect(() => {
-        const registeredListener = () => onSignOut();
-        signOutListeners.add(registeredListener);
-        return () => signOutListeners.delete(registeredListener);
-    }, []);
 }

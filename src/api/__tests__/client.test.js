@@ -62,6 +62,12 @@ test('treats a request that takes 15 seconds as a server error', async () => {
     await expect(api.get('/week', { adapter })).rejects.toMatchObject({ kind: 'server', message: '15000 ms' });
 });
 
+test('rejects a 200 whose body is not JSON', async () => {
+    const { api } = await setUpClient('<html>Join this network</html>');
+
+    await expect(api.get('/week')).rejects.toMatchObject({ kind: 'offline' });
+});
+
 test('marks the session as expired on a 401', async () => {
     const { api } = await setUpClient(createProblem(401));
 

@@ -100,7 +100,7 @@ function Indicator({ x, width }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: 6 },
+    row: { flexDirection: 'row', gap: 5 },
     scrollableRow: { flexGrow: 1 },
     scrollContent: { flexGrow: 1, paddingHorizontal: spacing.screen },
     target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: PILL_INSET },
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: 11,
+        paddingHorizontal: 9,
         borderRadius: radii.pill,
         borderWidth: 1,
         borderColor: colors.borderStrong

@@ -109,7 +109,7 @@ function LoadedRow({ character, maxLevel, onOpen, onShowActions, isFirst, isLast
                 </Text>
                 <View style={styles.stats}>
                     {showsLevel && (
-                        <Text variant='caption' weight='semibold'>
+                        <Text variant='caption' color={colors.textSecondary}>
                             {levelText}
                         </Text>
                     )}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { pressButton } from 'dev/testing/pressButton';
 import { createProblem, renderApp } from 'dev/testing/renderApp';
 import { createAlts, createCharacter, createRoster, createVaultStatus } from 'dev/testing/rosterFixtures';
 
@@ -16,7 +17,6 @@ async function renderHome(roster, routes) {
     return environment;
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const listRowNames = () => screen.queryAllByText(/^(Emberlyn|Thornhide|Alt\d+)$/).map((text) => text.props.children);
 
 describe('rows', () => {
