@@ -2,7 +2,7 @@ import { PinIcon } from '@solar-icons/react-native/bold/pin';
 import { AltArrowRightIcon } from '@solar-icons/react-native/linear/alt-arrow-right';
 import { memo } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, qualityColors, spacing } from 'assets/theme';
 import { getWaitingSlotCount, SLOTS_PER_VAULT } from 'domain/vault';
 import { Button } from 'ui/components/Button';
@@ -15,6 +15,9 @@ import { CharacterIcon } from 'ui/widgets/CharacterIcon';
 import { getClassColor, getClassGlyph } from 'ui/widgets/classAppearance';
 import { GameIcon } from 'ui/widgets/GameIcon';
 import { VaultGrid } from 'ui/widgets/VaultGrid';
+
+/** Below this width in dp, the slot count goes under the grid to leave room for the realm. */
+const WIDE_SCREEN_WIDTH = 390;
 
 /** One character of the roster: loading, unavailable or loaded. It re-renders only when its own props change. */
 export const CharacterRow = memo(function CharacterRow(props) {
@@ -130,19 +133,26 @@ function LoadedRow({ character, maxLevel, onOpen, onShowActions, isFirst, isLast
                 )}
             </View>
             {vault ? (
-                <View style={styles.vault}>
-                    <Text variant='caption' weight='semibold' color={colors.textSecondary}>
-                        <Text variant='heading' color={colors.text}>
-                            {vault.slotsUnlocked}
-                        </Text>
-                        /{SLOTS_PER_VAULT}
-                    </Text>
-                    <VaultGrid vault={vault} />
-                </View>
+                <VaultSummary vault={vault} />
             ) : (
                 <Icon icon={AltArrowRightIcon} size={18} color={colors.textSecondary} />
             )}
         </CardRow>
+    );
+}
+
+function VaultSummary({ vault }) {
+    const isWide = useWindowDimensions().width >= WIDE_SCREEN_WIDTH;
+    return (
+        <View style={isWide ? styles.wideVault : styles.narrowVault}>
+            <Text variant='caption' weight='semibold' color={colors.textSecondary}>
+                <Text variant={isWide ? 'heading' : 'caption'} weight='semibold' color={colors.text}>
+                    {vault.slotsUnlocked}
+                </Text>
+                /{SLOTS_PER_VAULT}
+            </Text>
+            <VaultGrid vault={vault} />
+        </View>
     );
 }
 
@@ -165,6 +175,7 @@ const styles = StyleSheet.create({
     nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     name: { flexShrink: 1 },
     stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-    vault: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    wideVault: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    narrowVault: { flexDirection: 'column-reverse', alignItems: 'center', gap: 2, marginBottom: -2 },
     dimmed: { opacity: 0.6 }
 });
