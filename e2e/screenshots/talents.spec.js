@@ -7,7 +7,7 @@ const RESTORATION_DRUID_SPEC_ID = 105;
 test('pickers', async ({ app, calculator, capture, page }) => {
     await app.continueAsGuest();
     const talents = await calculator.fetchTalents(FIRE_SPEC_ID);
-    await expect(page.getByRole('radio', { name: talents.className })).toBeVisible();
+    await expect(page.getByRole('radio', { name: talents.className, exact: true })).toBeVisible();
     await capture('pick-class');
     await calculator.pickOption(talents.className);
     await capture('pick-spec');
