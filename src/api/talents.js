@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { getCharacterPath } from 'api/characters';
 import { useApiQuery, useApiQueryOptions } from 'api/queries';
 import { HOUR_MS } from 'domain/time';
 
@@ -37,7 +38,7 @@ export function useFetchSpecTalents() {
  */
 export function useCharacterLoadout(characterId) {
     return useApiQuery({
-        path: `/characters/${encodeURIComponent(characterId)}/loadout`,
+        path: `${getCharacterPath(characterId)}/loadout`,
         isLocalized: false,
         persist: false,
         gcTime: 0

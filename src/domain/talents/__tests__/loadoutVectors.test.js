@@ -1,7 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { decodeLoadout, encodeLoadout } from '../loadoutCodec';
+import fc from 'fast-check';
+import { decodeBits, encodeBits } from '../bitStream';
+import { reconcileBuild } from '../build';
+import { decodeLoadout, encodeLoadout, LoadoutError } from '../loadoutCodec';
 
 const samplesDirectory = process.env.PUBLISHER_SAMPLES_DIR && path.resolve(process.env.PUBLISHER_SAMPLES_DIR);
 const describeWithSamples = samplesDirectory ? describe : describe.skip;
@@ -53,6 +56,24 @@ describeWithSamples('loadout strings from the game', () => {
 
             expect({ id, ...decodeLoadout(talents, code) }).toEqual({ id, ...toContent(expected) });
         }
+    });
+
+    it('refuses a string with a flipped bit, or decodes it to nodes that exist', () => {
+        const isRefusedOrFitting = (vectorIndex, bitIndex) => {
+            const { talents, code } = validVectors[vectorIndex];
+            const bits = decodeBits(code);
+            bits[bitIndex % bits.length] = 1 - bits[bitIndex % bits.length];
+            try {
+                return reconcileBuild(talents, decodeLoadout(talents, encodeBits(bits))).droppedCount === 0;
+            } catch (error) {
+                return error instanceof LoadoutError;
+            }
+        };
+
+        fc.assert(fc.property(fc.nat(validVectors.length - 1), fc.nat(), isRefusedOrFitting), {
+            seed: 6,
+            numRuns: 2000
+        });
     });
 
     it('calls a string from an earlier node order outdated', () => {

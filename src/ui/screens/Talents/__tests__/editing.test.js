@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { renderApp } from 'dev/testing/renderApp';
 import { getNode, press, renderCalculator, TALENT_ROUTES } from 'dev/testing/renderCalculator';
 import * as rules from 'domain/talents/rules';
@@ -21,6 +22,19 @@ describe('picking', () => {
         await press('Sunfury', 'radio');
 
         expect(await screen.findByText('Sunfury · New build')).toBeOnTheScreen();
+    });
+
+    it("returns to the previous step on Android's back button", async () => {
+        const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+        await renderApp({ settings: { isGuest: true }, routes: TALENT_ROUTES });
+        await press('Mage', 'radio');
+        const [, handleBackPress] = addEventListener.mock.lastCall;
+
+        act(() => {
+            handleBackPress();
+        });
+
+        expect(await screen.findByText('Choose a class')).toBeOnTheScreen();
     });
 
     it('keeps the points when only the hero tree changes', async () => {

@@ -1,7 +1,8 @@
 import { AltArrowLeftIcon } from '@solar-icons/react-native/linear/alt-arrow-left';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useClasses } from 'api/gamedata';
 import { useSpecTalents } from 'api/talents';
 import { colors } from 'assets/theme';
@@ -93,17 +94,32 @@ function StepHeader({ step, title, backLabel, onBack }) {
     const { t } = useTranslation();
     return (
         <View>
-            {onBack && (
-                <Chip
-                    label={backLabel}
-                    accessibilityLabel={t('talents.picker.back')}
-                    leading={<Icon icon={AltArrowLeftIcon} size={16} color={colors.textSecondary} />}
-                    onPress={onBack}
-                    style={styles.back}
-                />
-            )}
+            {onBack && <BackChip label={backLabel} onBack={onBack} />}
             <SectionTitle title={title} detail={t('talents.picker.step', { step, total: STEP_COUNT })} />
         </View>
+    );
+}
+
+/** Returns to the previous step, as Android's back button then does too. */
+function BackChip({ label, onBack }) {
+    const { t } = useTranslation();
+    useFocusEffect(
+        useCallback(() => {
+            const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+                onBack();
+                return true;
+            });
+            return () => subscription.remove();
+        }, [onBack])
+    );
+    return (
+        <Chip
+            label={label}
+            accessibilityLabel={t('talents.picker.back')}
+            leading={<Icon icon={AltArrowLeftIcon} size={16} color={colors.textSecondary} />}
+            onPress={onBack}
+            style={styles.back}
+        />
     );
 }
 
