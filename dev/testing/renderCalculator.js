@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { renderApp, setUpEnvironment } from 'dev/testing/renderApp';
 import { fireTalents, frostTalents, mageClasses } from 'dev/testing/talentFixtures';
 import { useBuildsStore } from 'stores/builds';
@@ -51,7 +51,7 @@ export function getNode(name) {
 /** Presses the last element with `role` and `name`, which is the one in the topmost sheet or dialog. */
 export async function press(name, role = 'button') {
     const elements = await screen.findAllByRole(role, { name });
-    await act(async () => fireEvent.press(elements.at(-1)));
+    await fireEventAsync.press(elements.at(-1));
 }
 
 /** Submits the name sheet with `name`. */
