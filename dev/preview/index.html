@@ -22,6 +22,17 @@
                 font-family: 'HindVadodara-Bold';
                 src: url('/assets/assets/fonts/HindVadodara-Bold.ttf');
             }
+            /* The font has no Hangul. A phone falls back to a system font of the same weight, and a browser does not. */
+            @font-face {
+                font-family: 'HindVadodara-SemiBold';
+                src: local('NotoSansCJKkr-Bold'), local('AppleSDGothicNeo-Bold');
+                unicode-range: U+1100-11FF, U+3130-318F, U+AC00-D7AF;
+            }
+            @font-face {
+                font-family: 'HindVadodara-Bold';
+                src: local('NotoSansCJKkr-Bold'), local('AppleSDGothicNeo-Bold');
+                unicode-range: U+1100-11FF, U+3130-318F, U+AC00-D7AF;
+            }
             html {
                 height: 100%;
                 background: #000;

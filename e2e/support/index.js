@@ -38,11 +38,11 @@ export const test = baseTest.extend({
         }
     },
 
-    /** Calls a route under the stand-in publisher's /control/ and returns its JSON response, if any. */
+    /** Posts to a route under the stand-in publisher's /control/ and returns its JSON response, if any. */
     control: async ({ server, request }, use) => {
-        await use(async (route, body = {}, method = 'POST') => {
+        await use(async (route, body = {}) => {
             const url = `${server.publisherUrl}/control/${route}`;
-            const response = await request.fetch(url, { method, data: body, failOnStatusCode: true, timeout: 120_000 });
+            const response = await request.post(url, { data: body, failOnStatusCode: true, timeout: 120_000 });
             const text = await response.text();
             return text ? JSON.parse(text) : undefined;
         });
