@@ -100,7 +100,24 @@ test('the watchlist shows its prices after a restart offline', async ({ app, pag
     await auctions.openTab('watchlist');
 
     await expect(auctions.getRow('Copper Ore')).toHaveAccessibleName(/gold/);
-    await expect(page.getByText(/^Offline – updated/).filter({ visible: true })).toBeVisible();
+    const onActiveScreen = page.locator(':not([aria-hidden=true] *):visible');
+    await expect(page.getByText(/^Offline – updated/).and(onActiveScreen)).toBeVisible();
+});
+
+test('the watchlist outlasts sign-out', async ({ app, page }) => {
+    const auctions = new AuctionsPage({ app });
+    await app.signIn('Spec account');
+    await auctions.openTab('auctions');
+    await auctions.searchItems('copper ore');
+    await auctions.watchItem('Copper Ore');
+
+    await app.openTab('Settings');
+    await auctions.getButton('Sign out').click();
+    await auctions.getButton('Sign out').last().click();
+    await page.getByRole('button', { name: 'Continue as guest' }).click();
+    await auctions.openTab('watchlist');
+
+    await expect(auctions.getRow('Copper Ore')).toBeVisible();
 });
 
 test.describe('with Korean game data', () => {

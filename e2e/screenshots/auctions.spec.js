@@ -3,19 +3,19 @@ import { AuctionsPage } from '../support/AuctionsPage';
 
 const FIVE_HOURS_MS = 5 * 60 * 60 * 1000;
 
-// The names differ by variant, so rows are found by their position and by the controls on them.
+// The names differ by variant, so rows are found by their position and their price.
 function listStars(page, t) {
     return page.getByRole('button', { name: new RegExp(`^${t('auctions.item.watch', { name: '.+' })}$`) });
 }
 
-function listRows(page) {
-    return page.getByRole('button').filter({ has: page.getByRole('img') });
+function listRows(page, t) {
+    return page.getByRole('button', { name: new RegExp(t('common.money.silver', { amount: '[0-9]+' })) });
 }
 
 async function watchFirstResults(auctions, text, count) {
     await auctions.searchItems(text);
-    const query = auctions.page.locator('[aria-busy=true]').filter({ visible: true });
-    await expect(query).toHaveCount(0);
+    const outdatedResults = auctions.page.locator('[aria-busy=true]').filter({ visible: true });
+    await expect(outdatedResults).toHaveCount(0);
     for (let index = 0; index < count; index += 1) {
         await listStars(auctions.page, auctions.t).first().click();
     }
@@ -47,7 +47,7 @@ test('search', async ({ app, capture, control, page, t }) => {
 
     await watchFirstResults(auctions, 'bismuth', 1);
     await capture('same-name');
-    await listRows(page).nth(1).click();
+    await listRows(page, t).nth(1).click();
     await expect(page.getByTestId('chart-plot').filter({ visible: true })).toBeVisible();
     await capture('item-sheet');
     await closeSheet();
@@ -97,7 +97,7 @@ test('search states', async ({ app, capture, control, page, t }) => {
     await auctions.searchItems('copper');
     await expect(page.getByText(t('auctions.item.atThisPrice', { quantity: 1 }))).toBeVisible();
     await capture('outlier');
-    await listRows(page).first().click();
+    await listRows(page, t).first().click();
     await expect(page.getByRole('dialog').locator('[aria-busy=true]')).toHaveCount(0);
     await capture('outlier-sheet');
     await page
@@ -148,13 +148,13 @@ test('watchlist', async ({ app, capture, control, page, t }) => {
     ).toBeVisible();
     await capture('watchlist', { fullHeight: true });
 
-    await listRows(page).first().click();
+    await listRows(page, t).first().click();
     await capture('watchlist-sheet');
     await page
         .getByRole('dialog')
         .getByRole('button', { name: t('common.close') })
         .click();
-    await auctions.swipeRow(listRows(page).nth(1));
+    await auctions.swipeRow(listRows(page, t).nth(1));
     await capture('watchlist-swipe');
     await auctions.getButton(t('common.delete')).click();
     await capture('watchlist-undo');

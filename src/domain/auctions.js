@@ -82,6 +82,15 @@ export function hasOutlierPrice({ priceCopper, costOf100Copper }) {
 }
 
 /**
+ * Returns the change from the first price of a history to the last, -0.05 for a fall of 5%.
+ *
+ * @param {{priceCopper: number}[]} history Not empty.
+ */
+export function getHistoryChangeRatio(history) {
+    return history[history.length - 1].priceCopper / history[0].priceCopper - 1;
+}
+
+/**
  * Whether `item` is sold by realm while `market` has none.
  *
  * @param {AuctionItem} item

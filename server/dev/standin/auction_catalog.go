@@ -32,7 +32,11 @@ func (s *Server) registerItemRoutes() {
 	s.handle(namespaceStatic, "/data/wow/pet/index", servePetIndex)
 	s.handle(namespaceDynamic, "/data/wow/search/connected-realm", serveConnectedRealmSearch)
 	s.addGlyphChooser(func(r *apiRequest, resource string, id int) string {
-		if item, isKnown := s.findItem(r.namespace, id); isKnown && resource == "item" {
+		space := r.namespace
+		if space == namespaceForeverStatic {
+			space = namespaceClassicEraStatic // It also has the items that Forever's catalog lacks.
+		}
+		if item, isKnown := s.findItem(space, id); isKnown && resource == "item" {
 			return item.glyph
 		}
 		return ""

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from 'assets/theme';
 import { FACTIONS, LINES } from 'domain/auctions';
 import { useAuctionSelectionStore } from 'stores/auctionSelection';
@@ -38,21 +38,29 @@ export function MarketPickers({ selection, openPicker, onOpenPicker }) {
     );
 
     return (
-        <View style={styles.row}>
-            <SegmentedControl
-                label={t('auctions.pickers.line')}
-                options={LINES.map((line) => ({ value: line, label: t(`auctions.lines.${line}`) }))}
-                value={market.line}
-                onChange={(line) => useAuctionSelectionStore.save({ line })}
-            />
-            {market.line === 'forever' ? (
-                <>
-                    {renderChip('ruleset', formatRuleset(ruleset))}
-                    {renderChip('faction', t(`auctions.factions.${market.faction}`))}
-                </>
-            ) : (
-                renderChip('realm', realm?.name ?? t('auctions.pickers.chooseRealm'))
-            )}
+        <>
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps='handled'
+                style={styles.scrollView}
+                contentContainerStyle={styles.row}
+            >
+                <SegmentedControl
+                    label={t('auctions.pickers.line')}
+                    options={LINES.map((line) => ({ value: line, label: t(`auctions.lines.${line}`) }))}
+                    value={market.line}
+                    onChange={(line) => useAuctionSelectionStore.save({ line })}
+                />
+                {market.line === 'forever' ? (
+                    <>
+                        {renderChip('ruleset', formatRuleset(ruleset))}
+                        {renderChip('faction', t(`auctions.factions.${market.faction}`))}
+                    </>
+                ) : (
+                    renderChip('realm', realm?.name ?? t('auctions.pickers.chooseRealm'))
+                )}
+            </ScrollView>
 
             <RealmSheet selection={selection} {...getSheetProps('realm')} />
             <OptionSheet
@@ -71,7 +79,7 @@ export function MarketPickers({ selection, openPicker, onOpenPicker }) {
                 value={market.faction}
                 onChange={(faction) => useAuctionSelectionStore.save({ faction })}
             />
-        </View>
+        </>
     );
 }
 
@@ -96,5 +104,7 @@ function RealmSheet({ selection: { realm, realmsQuery, selectRealm }, ...sheetPr
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm }
+    // The row scrolls under the screen's margins when long names do not fit.
+    scrollView: { marginHorizontal: -spacing.screen },
+    row: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.screen }
 });

@@ -78,7 +78,7 @@ export function SearchResults(props) {
                 }
                 ListEmptyComponent={<EmptyResults search={search} query={query} status={status} />}
                 ListFooterComponent={
-                    items.length > 0 && (
+                    (search.hasNextPage || search.data?.pages.length > 1) && (
                         <ResultsFooter
                             search={search}
                             shownCount={items.length}

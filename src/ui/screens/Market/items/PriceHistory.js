@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from 'assets/theme';
+import { getHistoryChangeRatio } from 'domain/auctions';
 import { listCoins } from 'domain/money';
 import { DAY_MS } from 'domain/time';
 import { Card } from 'ui/components/Card';
@@ -63,7 +64,7 @@ export function PriceHistory({ history }) {
                 {selectedPoint ? (
                     <MoneyAmount copper={selectedPoint.value} />
                 ) : (
-                    <PriceChange tinted ratio={last.value / first.value - 1} />
+                    <PriceChange tinted ratio={getHistoryChangeRatio(history)} />
                 )}
             </View>
             <LineChart

@@ -31,7 +31,7 @@ export function MarketHeader({ group: { market, entries, limitCount, status }, i
         <View style={[styles.header, !isFirst && styles.laterHeader]}>
             <SectionTitle
                 title={titleParts.filter(Boolean).join(' · ')}
-                detail={t('auctions.watchlist.count', { used: limitCount, limit: WATCHLIST_LIMIT })}
+                detail={limitCount && t('auctions.watchlist.count', { used: limitCount, limit: WATCHLIST_LIMIT })}
             />
             <MarketStatusNotice status={status} style={styles.notice} />
         </View>

@@ -38,7 +38,7 @@ function Row({ entry, qualifier, isPriceKnown, onOpen, ...position }) {
                 <Sparkline
                     width={44}
                     points={toChartPoints(item.history)}
-                    color={changeRatio ? getPriceChangeColor(changeRatio) : colors.accent}
+                    color={changeRatio === null ? colors.accent : getPriceChangeColor(changeRatio)}
                 />
                 <View style={styles.price}>
                     {item.priceCopper === null ? (

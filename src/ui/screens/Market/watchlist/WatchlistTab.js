@@ -119,6 +119,6 @@ function isPriceKnown(entry, status) {
 }
 
 const styles = StyleSheet.create({
-    banner: { marginVertical: spacing.xs },
+    banner: { marginTop: spacing.xs, marginBottom: spacing.sm },
     footnotes: { marginTop: spacing.md }
 });

@@ -26,7 +26,11 @@ export function useWatchlist(isActive) {
         groups: groups.map((group, index) => ({
             ...group,
             status: queries[index].data?.status,
-            limitCount: filterByLimitScope(entries, group.entries[0]).length
+            // The current game's markets share one limit, which only the first of them shows.
+            limitCount:
+                group.market.line === 'retail' && index > 0
+                    ? null
+                    : filterByLimitScope(entries, group.entries[0]).length
         })),
         otherRegionCount: allEntries.length - entries.length,
         /** The time of the oldest price on the screen. */

@@ -6,6 +6,7 @@ import {
     READY_STATUS,
     UNLISTED
 } from 'dev/testing/auctionFixtures';
+import { pressButton } from 'dev/testing/pressButton';
 import { createProblem, renderScreen } from 'dev/testing/renderApp';
 import { addWatchItem, useWatchlistStore } from 'stores/watchlist';
 import { AuctionsTab } from 'ui/screens/Market/auctions/AuctionsTab';
@@ -36,10 +37,6 @@ function typeText(text) {
 function submitSearch(text) {
     typeText(text);
     fireEvent(screen.getByLabelText('Search items'), 'submitEditing');
-}
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('sends one request for quickly typed text', async () => {
