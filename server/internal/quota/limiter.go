@@ -5,8 +5,10 @@ import (
 	"context"
 	"fmt"
 	"sync"
+	"sync/atomic"
 	"time"
 
+	"golang.org/x/sync/semaphore"
 	"golang.org/x/time/rate"
 
 	"ninefold/server/internal/game"
@@ -58,7 +60,14 @@ type Limiter struct {
 	mutex         sync.Mutex
 	pausedUntil   time.Time
 	callerHour    time.Time
-	usageByCaller map[caller]int
+	stateByCaller map[caller]*callerState
+}
+
+// callerState is what one caller has used on this instance in one clock hour.
+type callerState struct {
+	usage atomic.Int64
+	// queueSlots bounds the caller's part of the per-second queue, so that its backlog does not delay other callers.
+	queueSlots *semaphore.Weighted
 }
 
 // NewLimiter returns a Limiter.
@@ -76,23 +85,22 @@ func (l *Limiter) Acquire(ctx context.Context, cost int) error {
 		return err
 	}
 	source := getCaller(ctx)
-	if !l.chargeCaller(source, cost) {
-		return game.ErrQuotaExhausted
+	state := l.getCallerState(source)
+	if err := l.applyCharge(ctx, source, state, cost); err != nil {
+		return err
 	}
-	isAccepted, err := l.store.ApplyCharge(ctx, l.buildCharge(source.priority, cost))
-	if err != nil {
-		return fmt.Errorf("charge the hourly budget: %w", err)
+	for {
+		if err := l.waitForToken(ctx, source.priority, state); err != nil {
+			return fmt.Errorf("%w: %w", game.ErrUnavailable, err)
+		}
+		if l.getRemainingPause() <= 0 {
+			return nil
+		}
+		// A pause began while the request was queued. It queues again, so that the pause does not end in a burst.
+		if err := l.waitForPause(ctx); err != nil {
+			return err
+		}
 	}
-	if !isAccepted {
-		return game.ErrQuotaExhausted
-	}
-	if source.priority == Background {
-		return l.waitForIdleToken(ctx)
-	}
-	if err := l.perSecond.Wait(ctx); err != nil {
-		return fmt.Errorf("%w: %w", game.ErrUnavailable, err)
-	}
-	return nil
 }
 
 // Pause holds back every request for duration, as a Retry-After header asks.
@@ -104,11 +112,14 @@ func (l *Limiter) Pause(duration time.Duration) {
 	}
 }
 
-func (l *Limiter) waitForPause(ctx context.Context) error {
+func (l *Limiter) getRemainingPause() time.Duration {
 	l.mutex.Lock()
-	remaining := time.Until(l.pausedUntil)
-	l.mutex.Unlock()
-	switch {
+	defer l.mutex.Unlock()
+	return time.Until(l.pausedUntil)
+}
+
+func (l *Limiter) waitForPause(ctx context.Context) error {
+	switch remaining := l.getRemainingPause(); {
 	case remaining <= 0:
 		return nil
 	case remaining > maxPauseWait:
@@ -116,6 +127,27 @@ func (l *Limiter) waitForPause(ctx context.Context) error {
 	default:
 		return sleep(ctx, remaining)
 	}
+}
+
+// applyCharge adds cost to the usage of source and to the shared budget. A refused charge counts for neither.
+func (l *Limiter) applyCharge(ctx context.Context, source caller, state *callerState, cost int) (err error) {
+	usage := state.usage.Add(int64(cost))
+	defer func() {
+		if err != nil {
+			state.usage.Add(-int64(cost))
+		}
+	}()
+	if source.key != "" && usage > int64(l.getCallerLimit(source.priority)) {
+		return game.ErrQuotaExhausted
+	}
+	isAccepted, err := l.store.ApplyCharge(ctx, l.buildCharge(source.priority, cost))
+	if err != nil {
+		return fmt.Errorf("charge the hourly budget: %w", err)
+	}
+	if !isAccepted {
+		return game.ErrQuotaExhausted
+	}
+	return nil
 }
 
 func (l *Limiter) buildCharge(priority Priority, cost int) Charge {
@@ -131,28 +163,38 @@ func (l *Limiter) buildCharge(priority Priority, cost int) Charge {
 	return charge
 }
 
-func (l *Limiter) chargeCaller(source caller, cost int) bool {
-	if source.key == "" {
-		return true
-	}
-	share := accountShare
-	if source.priority == Guest {
-		share = addressShare
-	}
+func (l *Limiter) getCallerState(source caller) *callerState {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 	if hour := l.now().Truncate(time.Hour); !hour.Equal(l.callerHour) {
-		l.callerHour, l.usageByCaller = hour, map[caller]int{}
+		l.callerHour, l.stateByCaller = hour, map[caller]*callerState{}
 	}
-	if l.usageByCaller[source]+cost > max(l.getShare(share), minimumCallerLimit) {
-		return false
+	if l.stateByCaller[source] == nil {
+		l.stateByCaller[source] = &callerState{queueSlots: semaphore.NewWeighted(int64(l.perSecond.Burst()))}
 	}
-	l.usageByCaller[source] += cost
-	return true
+	return l.stateByCaller[source]
+}
+
+func (l *Limiter) getCallerLimit(priority Priority) int {
+	if priority == Guest {
+		return max(l.getShare(addressShare), minimumCallerLimit)
+	}
+	return max(l.getShare(accountShare), minimumCallerLimit)
 }
 
 func (l *Limiter) getShare(share float64) int {
 	return int(float64(l.limits.PerHour) * share)
+}
+
+func (l *Limiter) waitForToken(ctx context.Context, priority Priority, state *callerState) error {
+	if priority == Background {
+		return l.waitForIdleToken(ctx)
+	}
+	if err := state.queueSlots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer state.queueSlots.Release(1)
+	return l.perSecond.Wait(ctx)
 }
 
 // waitForIdleToken never reserves a token, so it succeeds only while no player or guest is queued for one.

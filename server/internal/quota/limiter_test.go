@@ -14,12 +14,15 @@ import (
 
 // These tests run on the virtual clock of synctest.
 
-type unlimitedStore struct{}
+// switchableStore refuses every charge while isSpent is true.
+type switchableStore struct {
+	isSpent bool
+}
 
-func (unlimitedStore) ApplyCharge(context.Context, Charge) (bool, error) { return true, nil }
+func (s *switchableStore) ApplyCharge(context.Context, Charge) (bool, error) { return !s.isSpent, nil }
 
 func newTestLimiter() *Limiter {
-	return NewLimiter(Limits{PerSecond: 100, PerHour: 36000, BackgroundShare: 0.6}, unlimitedStore{}, time.Now)
+	return NewLimiter(Limits{PerSecond: 100, PerHour: 36000, BackgroundShare: 0.6}, &switchableStore{}, time.Now)
 }
 
 // acquireConcurrently starts count requests and returns a function that waits for their admission times.
@@ -102,6 +105,44 @@ func TestAcquire_LimitsOneAccountUntilTheNextHour(t *testing.T) {
 
 		require.ErrorIs(t, limiter.Acquire(ctx, 1), game.ErrQuotaExhausted)
 		time.Sleep(time.Hour)
+		require.NoError(t, limiter.Acquire(ctx, 1))
+	})
+}
+
+func TestAcquire_DoesNotQueueAPlayerBehindAnotherCallersBacklog(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		limiter, queuedAt := newTestLimiter(), time.Now()
+		waitForGuest := acquireConcurrently(WithAddress(t.Context(), "busy"), limiter, 1000)
+		defer waitForGuest()
+		synctest.Wait()
+
+		require.NoError(t, limiter.Acquire(WithAccount(t.Context(), 1), 1))
+
+		require.Less(t, time.Since(queuedAt), 200*time.Millisecond)
+	})
+}
+
+func TestAcquire_HoldsBackRequestsThatWereQueuedBeforeAPause(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		limiter, pausedAt := newTestLimiter(), time.Now()
+		waitForAdmissions := acquireConcurrently(WithPriority(t.Context(), Player), limiter, 50)
+		synctest.Wait()
+
+		limiter.Pause(2 * time.Second)
+
+		const burst = 10
+		require.GreaterOrEqual(t, waitForAdmissions()[burst].Sub(pausedAt), 2*time.Second)
+	})
+}
+
+func TestAcquire_DoesNotChargeAnAccountForARefusedRequest(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		store, ctx := &switchableStore{isSpent: true}, WithAccount(t.Context(), 1)
+		limiter := NewLimiter(Limits{PerSecond: 100, PerHour: 36000}, store, time.Now)
+		require.ErrorIs(t, limiter.Acquire(ctx, 5400), game.ErrQuotaExhausted)
+
+		store.isSpent = false
+
 		require.NoError(t, limiter.Acquire(ctx, 1))
 	})
 }
