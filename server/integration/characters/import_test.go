@@ -68,6 +68,13 @@ func TestSignIn_ServesTheCurrentGameWhereForeverIsRefused(t *testing.T) {
 	assert.Nil(t, roster.Failure)
 }
 
+func TestSignIn_ReportsNoFailureForAnEmpty404FromForever(t *testing.T) {
+	server := startServer(t)
+	server.Publisher.AddFault(standin.Fault{Match: "profile-forever", Status: http.StatusNotFound, Body: new("")})
+
+	assert.Nil(t, signIn(t, server, standin.SpecAccountID).loadRoster().Failure)
+}
+
 func TestImport_RemovesADeletedCharacter(t *testing.T) {
 	server, specPlayer := startWithLoadedRoster(t)
 	server.Publisher.RemoveCharacter(thornhideID)

@@ -46,6 +46,8 @@ func (c *Client) FetchRoster(
 	var body rosterJSON
 	req := request{
 		region: region, namespace: namespaceProfile.forLine(line), path: "/profile/user/wow", userToken: userToken,
+		// Forever answers 404 for an account without characters, with a body that is not documented.
+		acceptsEmptyNotFound: line == game.LineForever,
 	}
 	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
 		return nil, err

@@ -29,8 +29,9 @@ const (
 	defaultMaxBytes  = 8 << 20
 	maxAttemptCount  = 4
 	firstRetryDelay  = 100 * time.Millisecond
-	maxRetryAfter    = time.Hour
 	maxIdleConnCount = 100
+	// outageFailureCount is the number of consecutive failed attempts after which retries only waste the budget.
+	outageFailureCount = 40
 )
 
 // Limiter admits requests within the quota.
@@ -62,6 +63,8 @@ type Client struct {
 	now         func() time.Time
 	httpClient  *http.Client
 	clientToken atomic.Pointer[oauth2.Token]
+	// consecutiveFailureCount counts the attempts since the publisher last answered with a status below 500.
+	consecutiveFailureCount atomic.Int64
 }
 
 // NewClient returns a Client.
@@ -103,10 +106,8 @@ type bufferedResponse struct {
 
 // fetchSharedBody makes one upstream call for identical concurrent requests.
 func (c *Client) fetchSharedBody(ctx context.Context, req request) (bufferedResponse, error) {
-	// A waiting player must not join a call that is queued behind other players.
-	isBackground := quota.GetPriority(ctx) == quota.Background
-	key := fmt.Sprintln(req.buildURL(c.config.APIURL), req.userToken, req.ifModifiedSince.Unix(), isBackground)
-	return background.Share(ctx, c.tasks, key, func(ctx context.Context) (response bufferedResponse, err error) {
+	key := fmt.Sprintln(req.buildURL(c.config.APIURL), req.userToken, req.ifModifiedSince.Unix())
+	return quota.Share(ctx, c.tasks, key, func(ctx context.Context) (response bufferedResponse, err error) {
 		response.metadata, err = c.fetchStream(ctx, req, func(body io.Reader) (err error) {
 			if response.body, err = io.ReadAll(body); err != nil {
 				return err
@@ -126,8 +127,12 @@ func (c *Client) fetchStream(ctx context.Context, req request, consume func(io.R
 	req.timeout = cmp.Or(req.timeout, c.config.Timeout)
 	delays := backoff.NewExponentialBackOff()
 	delays.InitialInterval, delays.Multiplier = firstRetryDelay, 2
+	attemptLimit := uint(maxAttemptCount)
+	if c.consecutiveFailureCount.Load() >= outageFailureCount {
+		attemptLimit = 1
+	}
 	result, err := backoff.Retry(ctx, func() (metadata, error) { return c.attemptRequest(ctx, req, consume) },
-		backoff.WithBackOff(delays), backoff.WithMaxTries(maxAttemptCount),
+		backoff.WithBackOff(delays), backoff.WithMaxTries(attemptLimit),
 		// This allows one more attempt after a timeout, and several after fast failures.
 		backoff.WithMaxElapsedTime(2*req.timeout))
 	if err != nil {
@@ -183,50 +188,11 @@ func (c *Client) sendRequest(ctx context.Context, req request, token string) (*h
 	if err == nil {
 		status = strconv.Itoa(response.StatusCode)
 	}
+	if err != nil || response.StatusCode >= http.StatusInternalServerError {
+		c.consecutiveFailureCount.Add(1)
+	} else {
+		c.consecutiveFailureCount.Store(0)
+	}
 	c.metrics.PublisherDuration.WithLabelValues(status).Observe(time.Since(startedAt).Seconds())
 	return response, err
-}
-
-// classifyFailure returns the error for a status other than 200, marked permanent unless a retry can succeed.
-func (c *Client) classifyFailure(response *http.Response, req request, token string) error {
-	unavailable := fmt.Errorf("%w: status %d", game.ErrUnavailable, response.StatusCode)
-	switch status := response.StatusCode; {
-	case status == http.StatusNotModified:
-		return backoff.Permanent(game.ErrNotModified)
-	case status == http.StatusUnauthorized && req.userToken != "":
-		return backoff.Permanent(game.ErrUserTokenExpired)
-	case status == http.StatusUnauthorized:
-		c.discardClientToken(token)
-		return unavailable
-	case status == http.StatusForbidden && hasJSONBody(response):
-		return backoff.Permanent(game.ErrForbidden)
-	case status == http.StatusForbidden && req.userToken != "":
-		return backoff.Permanent(game.ErrForbidden)
-	case status == http.StatusNotFound && hasJSONBody(response):
-		return backoff.Permanent(game.ErrNotFound)
-	case status == http.StatusTooManyRequests || status >= http.StatusInternalServerError:
-		if delay := c.parseRetryAfter(response.Header.Get("Retry-After")); delay > 0 {
-			c.limiter.Pause(min(delay, maxRetryAfter))
-		}
-		return unavailable
-	default:
-		return backoff.Permanent(unavailable)
-	}
-}
-
-// hasJSONBody tells the API's own verdict on a resource from an empty or HTML response of the gateway in front of it.
-// Only the former may mark a character as unavailable.
-func hasJSONBody(response *http.Response) bool {
-	body, err := io.ReadAll(io.LimitReader(response.Body, 4096))
-	return err == nil && json.Valid(body)
-}
-
-func (c *Client) parseRetryAfter(header string) time.Duration {
-	if seconds, err := strconv.Atoi(header); err == nil {
-		return time.Duration(seconds) * time.Second
-	}
-	if instant, err := http.ParseTime(header); err == nil {
-		return instant.Sub(c.now())
-	}
-	return 0
 }

@@ -101,6 +101,52 @@ func TestFetchJSON_PausesTheLimiterForRetryAfter(t *testing.T) {
 	require.Equal(t, []time.Duration{7 * time.Second}, client.limiter.(*recordingLimiter).pauses)
 }
 
+func TestFetchJSON_AppliesTheRetryAfterOfAServerErrorToThatRequestOnly(t *testing.T) {
+	var requestCount atomic.Int32
+	client := newTestClient(t, respondInSequence(&requestCount, func(w http.ResponseWriter, _ *http.Request) {
+		w.Header().Set("Retry-After", "1800")
+		w.WriteHeader(http.StatusServiceUnavailable)
+	}))
+
+	_, err := fetchExampleName(t.Context(), client, exampleRequest)
+
+	require.ErrorIs(t, err, game.ErrUnavailable)
+	require.Equal(t, int32(1), requestCount.Load())
+	require.Empty(t, client.limiter.(*recordingLimiter).pauses)
+}
+
+// startOutage fails outageFailureCount requests, without retries.
+func startOutage(ctx context.Context, client *Client) {
+	req := exampleRequest
+	req.timeout = time.Nanosecond
+	for range outageFailureCount {
+		_, _ = fetchExampleName(ctx, client, req)
+	}
+}
+
+func TestFetchJSON_DoesNotRetryDuringAnOutage(t *testing.T) {
+	var requestCount atomic.Int32
+	client := newTestClient(t, respondInSequence(&requestCount, respondWith(503, "")))
+	startOutage(t.Context(), client)
+
+	_, err := fetchExampleName(t.Context(), client, exampleRequest)
+
+	require.ErrorIs(t, err, game.ErrUnavailable)
+	require.Equal(t, int32(1), requestCount.Load())
+}
+
+func TestFetchJSON_RetriesAgainAfterAnOutage(t *testing.T) {
+	client := newTestClient(t,
+		respondInSequence(new(atomic.Int32), respondWith(200, `{}`), respondWith(503, ""), respondWith(200, `{}`)))
+	startOutage(t.Context(), client)
+	_, err := fetchExampleName(t.Context(), client, exampleRequest)
+	require.NoError(t, err)
+
+	_, err = fetchExampleName(t.Context(), client, exampleRequest)
+
+	require.NoError(t, err)
+}
+
 func TestFetchJSON_ReportsARejectedUserToken(t *testing.T) {
 	client := newTestClient(t, respondWith(401, ""))
 	req := exampleRequest

@@ -42,6 +42,8 @@ type request struct {
 	userToken string
 	// ifModifiedSince makes the request conditional; an unchanged resource gives game.ErrNotModified.
 	ifModifiedSince time.Time
+	// acceptsEmptyNotFound gives game.ErrNotFound also for a 404 without the API's error body.
+	acceptsEmptyNotFound bool
 	// cost, maxBytes and timeout default to 1, defaultMaxBytes and the configured timeout.
 	cost     int
 	maxBytes int64
