@@ -74,6 +74,13 @@ func TestAffixes_AreUnavailableWhenNoLeaderboardListsThem(t *testing.T) {
 	server.NewClient("").Get(affixesPath).RequireProblem(503, "affixes_unavailable")
 }
 
+func TestAffixes_AreUnavailableWithoutAPeriod(t *testing.T) {
+	server := testserver.Start(t)
+	server.Publisher.AddFault(standin.Fault{Match: "/mythic-keystone/period/", Status: 404})
+
+	server.NewClient("").Get(affixesPath).RequireProblem(503, "affixes_unavailable")
+}
+
 func TestAffixes_AreFetchedOnceForConcurrentGuests(t *testing.T) {
 	server := testserver.Start(t)
 	server.Publisher.SetLatency(20 * time.Millisecond)
@@ -110,6 +117,7 @@ func TestCache_KeepsGoodDataAfterABadResponse(t *testing.T) {
 		"truncated JSON": {Body: new(`{"id": 1, "na`)},
 		"HTML page":      {Status: 502, Body: new("<html>Bad gateway</html>")},
 		"empty 404":      {Status: 404, Body: new("")},
+		"JSON 404":       {Status: 404},
 		"empty object":   {Body: new("{}")},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -3,6 +3,7 @@ package gamedata_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -81,4 +82,17 @@ func TestMedia_RefusesAnInvalidKindOrID(t *testing.T) {
 	for _, path := range []string{"/media/mount/1", "/media/item/abc", "/media/item/-1", "/media/item/99999999999"} {
 		guest.Get(path+"?region=eu").RequireProblem(400, "invalid_request")
 	}
+}
+
+func TestCleanup_DeletesTheRecordOfAMissingIconAfterAnHour(t *testing.T) {
+	server := testserver.Start(t)
+	server.Publisher.AddFault(standin.Fault{Match: "/media/spell/", Status: 404})
+	server.NewClient("").Get(iconPath)
+	server.Clock.Advance(time.Hour)
+
+	server.RunJob("cleanup")
+
+	var entryCount int
+	require.NoError(t, server.App.Pool.QueryRow(t.Context(), `SELECT count(*) FROM cache_entries`).Scan(&entryCount))
+	require.Zero(t, entryCount)
 }

@@ -86,3 +86,21 @@ func TestBudget_RecoversAfterAnHour(t *testing.T) {
 
 	require.Equal(t, http.StatusOK, server.NewClient("").Get("/media/spell/1?region=eu").Status)
 }
+
+func TestBudget_SpentByGuestsDoesNotDelayAPlayersCacheRefresh(t *testing.T) {
+	server := testserver.Start(t, smallBudget)
+	server.Clock.Freeze(time.Date(2027, time.March, 1, 12, 0, 0, 0, time.UTC))
+	readWeek := func(priority quota.Priority) {
+		server.App.GameData.GetWeek(quota.WithPriority(t.Context(), priority), game.RegionEU)
+		server.WaitUntilIdle()
+	}
+	readWeek(quota.Player)
+	server.Clock.Advance(2 * time.Hour)
+	attemptRequests(t.Context(), quota.Guest, server)
+	readWeek(quota.Guest)
+	server.Publisher.ClearRequests()
+
+	readWeek(quota.Player)
+
+	require.Equal(t, 1, server.Publisher.CountRequests("/period/index"))
+}

@@ -11,13 +11,14 @@ import (
 	"ninefold/server/internal/background"
 	"ninefold/server/internal/game"
 	"ninefold/server/internal/metrics"
+	"ninefold/server/internal/quota"
 )
 
 const (
 	// staticMaxAge refreshes static data well inside game.Retention even when the game build does not change.
 	staticMaxAge = 7 * 24 * time.Hour
-	// notFoundMaxAge is how long a 404 is remembered.
-	notFoundMaxAge = time.Hour
+	// NotFoundMaxAge is how long a 404 is remembered.
+	NotFoundMaxAge = time.Hour
 	// refreshRetryInterval separates refresh attempts for one entry, across all instances.
 	refreshRetryInterval = 30 * time.Second
 )
@@ -68,6 +69,8 @@ type Store interface {
 	SaveRecord(ctx context.Context, key Key, record Record) error
 	// ClaimRefresh succeeds for one caller, and again only from nextAttempt on.
 	ClaimRefresh(ctx context.Context, key Key, now, nextAttempt time.Time) (isClaimed bool, err error)
+	// ScheduleRefresh replaces the nextAttempt of a claim.
+	ScheduleRefresh(ctx context.Context, key Key, nextAttempt time.Time) error
 }
 
 // Cache is the shared state of Load and Find.
@@ -85,7 +88,7 @@ func New(store Store, tasks *background.Group, metrics *metrics.Metrics, now fun
 
 // Load returns the entry of key. A stale entry is returned as it is while fetch replaces it in the background; a
 // failed fetch leaves it in place. Only a missing entry waits for fetch, which concurrent callers share.
-// game.ErrNotFound from fetch is cached too.
+// game.ErrNotFound from fetch is cached too, but never replaces a value.
 func Load[T any](
 	ctx context.Context, c *Cache, key Key, policy Policy, fetch func(context.Context) (T, error),
 ) (Entry[T], error) {
@@ -115,17 +118,21 @@ func (c *Cache) loadRecord(ctx context.Context, key Key, policy Policy, fetch fe
 		return nil, err
 	case record == nil:
 		c.metrics.CacheReads.WithLabelValues("miss").Inc()
-		return background.Share(ctx, c.tasks, fmt.Sprint("cache ", key), func(ctx context.Context) (*Record, error) {
+		return quota.Share(ctx, c.tasks, fmt.Sprint("cache ", key), func(ctx context.Context) (*Record, error) {
 			// Another caller can have stored the record since the read above.
 			if record, _, err := c.findRetainedRecord(ctx, key, policy); record != nil || err != nil {
 				return record, err
 			}
-			return c.fetchRecord(ctx, key, build, fetch)
+			record, err := c.fetchRecord(ctx, build, fetch)
+			if err != nil {
+				return nil, err
+			}
+			return &record, c.store.SaveRecord(ctx, key, record)
 		})
 	case c.isStale(record, policy, build):
 		c.metrics.CacheReads.WithLabelValues("stale").Inc()
 		c.tasks.Go(ctx, "refresh "+key.Name, func(ctx context.Context) error {
-			return c.refreshRecord(ctx, key, build, fetch)
+			return c.refreshRecord(ctx, key, record, build, fetch)
 		})
 	default:
 		c.metrics.CacheReads.WithLabelValues("hit").Inc()
@@ -144,33 +151,43 @@ func (c *Cache) findRetainedRecord(ctx context.Context, key Key, policy Policy) 
 func (c *Cache) isStale(record *Record, policy Policy, currentBuild string) bool {
 	maxAge := policy.maxAge
 	if record.Value == nil {
-		maxAge = min(maxAge, notFoundMaxAge)
+		maxAge = min(maxAge, NotFoundMaxAge)
 	}
 	return record.Build != currentBuild || c.now().Sub(record.FetchedAt) >= maxAge
 }
 
-func (c *Cache) refreshRecord(ctx context.Context, key Key, build string, fetch fetchFunc) error {
+func (c *Cache) refreshRecord(ctx context.Context, key Key, stale *Record, build string, fetch fetchFunc) error {
 	now := c.now()
 	isClaimed, err := c.store.ClaimRefresh(ctx, key, now, now.Add(refreshRetryInterval))
 	if !isClaimed {
 		return err
 	}
-	_, err = c.fetchRecord(ctx, key, build, fetch)
-	return err
+	record, err := c.fetchRecord(ctx, build, fetch)
+	switch {
+	case errors.Is(err, game.ErrQuotaExhausted):
+		// The next reader can have a share left.
+		return c.store.ScheduleRefresh(ctx, key, now)
+	case err != nil:
+		return err
+	case record.Value == nil && stale.Value != nil:
+		// A 404 can be temporary. Retention removes a value that is gone for good.
+		return c.store.ScheduleRefresh(ctx, key, now.Add(NotFoundMaxAge))
+	default:
+		return c.store.SaveRecord(ctx, key, record)
+	}
 }
 
-func (c *Cache) fetchRecord(ctx context.Context, key Key, build string, fetch fetchFunc) (*Record, error) {
+func (c *Cache) fetchRecord(ctx context.Context, build string, fetch fetchFunc) (Record, error) {
 	value, err := fetch(ctx)
-	if err != nil && !errors.Is(err, game.ErrNotFound) {
-		return nil, err
-	}
 	record := Record{Build: build, FetchedAt: c.now()}
-	if err == nil {
-		if record.Value, err = json.Marshal(value); err != nil {
-			return nil, err
-		}
+	if errors.Is(err, game.ErrNotFound) {
+		return record, nil
 	}
-	return &record, c.store.SaveRecord(ctx, key, record)
+	if err != nil {
+		return Record{}, err
+	}
+	record.Value, err = json.Marshal(value)
+	return record, err
 }
 
 func decodeRecord[T any](record *Record) (Entry[T], error) {

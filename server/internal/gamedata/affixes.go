@@ -26,6 +26,15 @@ var ErrAffixesUnavailable = problem.New(problem.Unavailable, "affixes_unavailabl
 
 // GetAffixes returns this week's affixes by starting level, or last week's when only those are at hand.
 func (s *Service) GetAffixes(ctx context.Context, region game.Region, locale game.Locale) (WeeklyAffixes, error) {
+	weekly, err := s.loadAffixes(ctx, region, locale)
+	if errors.Is(err, game.ErrNotFound) {
+		// Every week has affixes, so a missing period or leaderboard is no final answer.
+		return WeeklyAffixes{}, fmt.Errorf("%w: %w", ErrAffixesUnavailable, err)
+	}
+	return weekly, err
+}
+
+func (s *Service) loadAffixes(ctx context.Context, region game.Region, locale game.Locale) (WeeklyAffixes, error) {
 	period, err := s.GetPeriod(ctx, region)
 	if err != nil {
 		return WeeklyAffixes{}, err

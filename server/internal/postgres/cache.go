@@ -60,6 +60,14 @@ func (s *CacheStore) ClaimRefresh(ctx context.Context, key cache.Key, now, nextA
 	return tag.RowsAffected() == 1, err
 }
 
+// ScheduleRefresh implements cache.Store.
+func (s *CacheStore) ScheduleRefresh(ctx context.Context, key cache.Key, nextAttempt time.Time) error {
+	_, err := s.pool.Exec(ctx, `
+		UPDATE cache_entries SET refresh_after = $4 WHERE name = $1 AND region = $2 AND locale = $3`,
+		key.Name, key.Region, key.Locale, nextAttempt)
+	return err
+}
+
 // SaveBuild implements gamedata.BuildStore.
 func (s *CacheStore) SaveBuild(ctx context.Context, region game.Region, line game.Line, build string) error {
 	_, err := s.pool.Exec(ctx, `
@@ -69,8 +77,10 @@ func (s *CacheStore) SaveBuild(ctx context.Context, region game.Region, line gam
 	return err
 }
 
-// DeleteExpired removes the entries that were not refreshed within game.Retention.
+// DeleteExpired removes the entries that were not refreshed within game.Retention, and the stale records of a 404,
+// which a client can create for any icon id.
 func (s *CacheStore) DeleteExpired(ctx context.Context, now time.Time) error {
-	_, err := s.pool.Exec(ctx, `DELETE FROM cache_entries WHERE fetched_at <= $1`, now.Add(-game.Retention))
+	_, err := s.pool.Exec(ctx, `DELETE FROM cache_entries WHERE fetched_at <= $1 OR value IS NULL AND fetched_at <= $2`,
+		now.Add(-game.Retention), now.Add(-cache.NotFoundMaxAge))
 	return err
 }
