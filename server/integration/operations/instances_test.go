@@ -28,6 +28,10 @@ func TestLive_DeliversAnEventFromAnotherInstance(t *testing.T) {
 	require.JSONEq(t, `"hello"`, string(connection.WaitForEvent("example")))
 }
 
+func TestLive_RefusesAPlainRequestWithAProblem(t *testing.T) {
+	testserver.Start(t).NewClient("").Get("/live").RequireProblem(http.StatusBadRequest, "invalid_request")
+}
+
 func TestLive_WithholdsAnotherAccountsEvents(t *testing.T) {
 	server := testserver.Start(t)
 	player := server.SignIn(standin.EmptyAccountID, game.RegionEU)

@@ -54,6 +54,15 @@ func TestRateLimit_FollowsAnAccountAcrossAddresses(t *testing.T) {
 	require.Contains(t, sendRepeatedly(player, "/healthz", true), http.StatusTooManyRequests)
 }
 
+func TestRateLimit_RefusesAnAddressWithTwoHundredOpenSockets(t *testing.T) {
+	server := testserver.Start(t)
+	for range 200 {
+		server.ConnectLive(testserver.LiveSubscription{Region: game.RegionEU})
+	}
+
+	server.NewClient("").Get("/live").RequireProblem(http.StatusTooManyRequests, "rate_limited")
+}
+
 func TestRateLimit_IsSeparateForSignIn(t *testing.T) {
 	guest := testserver.Start(t, map[string]string{"RATE_LIMIT_SIGN_IN": "2"}).NewClient("")
 

@@ -18,7 +18,9 @@ import (
 
 const (
 	maxLiveMessageBytes = 1024
-	liveIOTimeout       = 10 * time.Second
+	// maxLiveConnectionCount is per client address, which the customers of a mobile carrier can share.
+	maxLiveConnectionCount = 200
+	liveIOTimeout          = 10 * time.Second
 	// livePingInterval is under the idle timeout of common proxies. The tokens are checked again at each ping.
 	livePingInterval = 30 * time.Second
 )
@@ -38,16 +40,30 @@ type LiveHandler struct {
 	Connections *background.Group
 	// FindDeviceID returns the device of a push token, or an error of kind problem.Unauthenticated.
 	FindDeviceID func(ctx context.Context, pushToken string) (string, error)
+
+	openConnections connectionCounter
 }
 
-func (h *LiveHandler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
-	// No cookie authenticates this socket, so another origin gains nothing by opening it.
-	upgrader := websocket.Upgrader{CheckOrigin: func(*http.Request) bool { return true }}
+func (h *LiveHandler) serveUpgrade(w http.ResponseWriter, r *http.Request, problems problemWriter) {
+	address := getAddressRateKey(r)
+	if !h.openConnections.tryAdd(address, maxLiveConnectionCount) {
+		problems.write(w, r, errRateLimited)
+		return
+	}
+	upgrader := websocket.Upgrader{
+		// No cookie authenticates this socket, so another origin gains nothing by opening it.
+		CheckOrigin: func(*http.Request) bool { return true },
+		Error: func(w http.ResponseWriter, r *http.Request, _ int, err error) {
+			problems.writeInvalidRequest(w, r, err)
+		},
+	}
 	connection, err := upgrader.Upgrade(w, r, nil)
 	if err != nil {
+		h.openConnections.remove(address)
 		return // Upgrade has written the response.
 	}
 	h.Connections.Go(r.Context(), "live connection", func(ctx context.Context) error {
+		defer h.openConnections.remove(address)
 		defer context.AfterFunc(ctx, func() { _ = connection.Close() })()
 		defer connection.Close()
 		return h.serveConnection(ctx, connection)

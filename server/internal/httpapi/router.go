@@ -68,7 +68,9 @@ func NewRouter(options Options) (http.Handler, error) {
 	)
 	router.NotFound(problems.handleWith(errRouteNotFound))
 	router.MethodNotAllowed(problems.handleWith(errMethodNotAllowed))
-	router.Get("/live", options.Live.ServeHTTP)
+	router.Get("/live", func(w http.ResponseWriter, r *http.Request) {
+		options.Live.serveUpgrade(w, r, problems)
+	})
 	router.Group(func(router chi.Router) {
 		router.Use(
 			middleware.SetHeader("Cache-Control", "no-store"),
