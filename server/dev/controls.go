@@ -28,3 +28,11 @@ func seedDatabase(ctx context.Context, publisher *standin.Server, app *applicati
 	return errors.Join(
 		seedTokenHistory(ctx, publisher, app), seedAuctionHistory(ctx, publisher, app), seedVaultHistory(ctx, publisher, app))
 }
+
+// scheduleWeeklyActivity refills the vaults of a server that keeps running across a reset.
+func scheduleWeeklyActivity(publisher *standin.Server, app *application.Application) error {
+	return app.Scheduler.AddInstanceJob("weekly-activity", "* * * * *", func(context.Context) error {
+		publisher.PlayCurrentWeek()
+		return nil
+	})
+}

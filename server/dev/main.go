@@ -109,7 +109,7 @@ func startApplication(
 		return nil, err
 	}
 	registerServerControls(ctx, publisher, app)
-	if err := seedDatabase(ctx, publisher, app); err != nil {
+	if err := errors.Join(seedDatabase(ctx, publisher, app), scheduleWeeklyActivity(publisher, app)); err != nil {
 		app.Close()
 		return nil, err
 	}

@@ -149,7 +149,7 @@ func (s *Server) getCharacters() *characterState {
 	state.defaults.Do(func() {
 		state.byAccount, state.byID = map[int64][]*Character{}, map[string]*Character{}
 		now := s.Clock.Now()
-		for _, region := range []game.Region{game.RegionUS, game.RegionEU} {
+		for _, region := range listedAccountRegions {
 			builder := s.newRosterBuilder(region)
 			state.add(SpecAccountID, builder.buildSpecRoster(), now)
 			state.add(RichAccountID, builder.buildRichRoster(), now)

@@ -25,3 +25,15 @@ func TestSpecAccount_HasTheSameVaultAtAnyTimeOfTheWeek(t *testing.T) {
 		})
 	}
 }
+
+func TestSpecAccount_HasTheSameVaultAfterPlayingTheNextWeek(t *testing.T) {
+	server, specPlayer := startWithLoadedRoster(t)
+	server.Clock.Freeze(game.GetDefaultWeek(game.RegionUS, testTime).End.Add(time.Minute))
+
+	server.Publisher.PlayCurrentWeek()
+	server.Publisher.PlayCurrentWeek()
+
+	vault := findRow(t, specPlayer.loadRoster(), emberlynID).Vault
+	assert.Equal(t, []int{5, 8, 0, 5},
+		[]int{vault.RaidKills, len(vault.DungeonRuns), vault.WorldActivities, vault.SlotsUnlocked})
+}
