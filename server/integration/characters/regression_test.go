@@ -90,6 +90,26 @@ func TestTransfer_LeavesOneRow(t *testing.T) {
 	assert.Equal(t, httpapi.CharacterStatusAvailable, roster.Characters[0].Status)
 }
 
+func TestTransfer_KeepsThePinButNotTheHiddenFlag(t *testing.T) {
+	server, customPlayer := startWithCharacters(t, standin.Character{Name: "Mirel", Level: 70})
+	customPlayer.setPreferences("us-draenor-mirel", `{"pinned": true, "hidden": true}`)
+	server.Publisher.TransferCharacter("us-draenor-mirel", "silvermoon")
+
+	row := findRow(t, customPlayer.refreshRoster(), "us-silvermoon-mirel")
+
+	assert.True(t, row.Pinned)
+	assert.False(t, row.Hidden)
+}
+
+func TestTransfer_DoesNotPinANewCharacterOfAnotherClass(t *testing.T) {
+	server, customPlayer := startWithCharacters(t, standin.Character{Name: "Mirel", Level: 70, ClassID: 8})
+	customPlayer.setPreferences("us-draenor-mirel", `{"pinned": true}`)
+	server.Publisher.RemoveCharacter("us-draenor-mirel")
+	server.Publisher.AddCharacters(customAccountID, standin.Character{Name: "Mirel", Level: 10, ClassID: 1})
+
+	assert.False(t, findRow(t, customPlayer.refreshRoster(), "us-draenor-mirel").Pinned)
+}
+
 func TestTransfer_AFailedRosterRequestRemovesNobody(t *testing.T) {
 	server, specPlayer := startWithLoadedRoster(t)
 

@@ -37,6 +37,30 @@ func TestRetention_DeletesTheDocumentsOfALocaleNoLongerUsed(t *testing.T) {
 	assert.NotZero(t, countRows(t, server, "character_documents WHERE locale = 'de_DE'"))
 }
 
+func TestRetention_IsNotExtendedByA404(t *testing.T) {
+	server, specPlayer := startWithLoadedRoster(t)
+	server.Publisher.RemoveCharacter(brannID)
+	server.Clock.Advance(20 * day)
+	require.Equal(t, httpapi.CharacterStatusUnavailable, findRow(t, specPlayer.loadRoster(), brannID).Status)
+	server.Clock.Advance(10 * day)
+
+	server.RunJob("character-retention")
+
+	assert.Zero(t, countRows(t, server, "characters WHERE line = 'forever'"))
+}
+
+func TestRetention_KeepsOnlyTheRosterFieldsOfARecentlyListedRow(t *testing.T) {
+	server, _ := startWithLoadedRoster(t)
+	server.Clock.Advance(29 * day)
+	specPlayer := signIn(t, server, standin.SpecAccountID)
+	server.Clock.Advance(day)
+
+	server.RunJob("character-retention")
+
+	assert.Zero(t, countRows(t, server, "characters WHERE status <> 'listed' OR item_level IS NOT NULL"))
+	assert.Len(t, specPlayer.loadRoster().Characters, 3)
+}
+
 func TestRetention_KeepsThePlayersPins(t *testing.T) {
 	server, specPlayer := startWithLoadedRoster(t)
 	specPlayer.setPreferences(emberlynID, `{"pinned": true}`)

@@ -10,7 +10,6 @@ import (
 	"ninefold/server/internal/game"
 	"ninefold/server/internal/httpapi"
 	"ninefold/server/internal/postgres"
-	"ninefold/server/internal/quota"
 )
 
 // seasonLookupTimeout keeps a hanging publisher from delaying a read of stored rows.
@@ -39,7 +38,6 @@ func (a *Application) wireCharacterFeature() error {
 	a.Characters.SetNotifier(&a.handlers.CharacterHandler)
 	a.Media.Portraits = a.Characters
 	a.Auth.AddSignInListener(func(ctx context.Context, signIn auth.SignIn) error {
-		ctx = quota.WithAccount(ctx, signIn.AccountID)
 		return a.Characters.ImportRosters(ctx, signIn.AccountID, signIn.PublisherToken)
 	})
 	return errors.Join(

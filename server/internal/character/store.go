@@ -49,6 +49,7 @@ type ProfileStore interface {
 	SaveDocument(ctx context.Context, key DocumentKey, document StoredDocument) error
 	ListUnvalidatedCharacters(ctx context.Context, before time.Time, limit int) ([]Character, error)
 	SaveValidation(ctx context.Context, key int64, now time.Time) error
+	// DeleteFetchedBefore deletes the rows, profiles and documents that the publisher last supplied before cutoff.
 	DeleteFetchedBefore(ctx context.Context, cutoff time.Time) error
 }
 

@@ -103,7 +103,7 @@ func awaitSection[T any](
 	case ctx.Err() != nil:
 		return &Section[T]{State: StateLoading}
 	default:
-		s.deps.Logger.WarnContext(ctx, "character section failed", "section", name, "characterKey", c.Key, "error", err)
+		s.deps.Logger.WarnContext(ctx, "character section failed", "section", name, "character_id", c.ID, "error", err)
 		return &Section[T]{State: StateFailed}
 	}
 }

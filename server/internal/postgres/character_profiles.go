@@ -10,6 +10,9 @@ import (
 	"ninefold/server/internal/game"
 )
 
+const clearProfileColumns = `
+	failure = '', profile_names = '{}', spec_id = NULL, item_level = NULL, mplus_score = NULL, last_logout_at = NULL`
+
 // SaveProfile implements character.ProfileStore.
 func (s *CharacterStore) SaveProfile(ctx context.Context, c character.Character, locale game.Locale) error {
 	// The names in other locales are dropped with a new logout, which can have changed the specialization or guild.
@@ -34,8 +37,7 @@ func (s *CharacterStore) SaveFailure(ctx context.Context, key int64, failure str
 func (s *CharacterStore) DeleteProfile(ctx context.Context, key int64, status character.Status, now time.Time) error {
 	_, err := s.pool.Exec(ctx, `
 		WITH deleted AS (DELETE FROM character_documents WHERE character_key = $1)
-		UPDATE characters SET status = $2, fetched_at = $3, validated_at = $3, failure = '', profile_names = '{}',
-		                      spec_id = NULL, item_level = NULL, mplus_score = NULL, last_logout_at = NULL
+		UPDATE characters SET status = $2, fetched_at = $3, validated_at = $3,`+clearProfileColumns+`
 		WHERE key = $1`,
 		key, status, now)
 	return err
@@ -84,7 +86,11 @@ func (s *CharacterStore) SaveValidation(ctx context.Context, key int64, now time
 // DeleteFetchedBefore implements character.ProfileStore.
 func (s *CharacterStore) DeleteFetchedBefore(ctx context.Context, cutoff time.Time) error {
 	batch := &pgx.Batch{}
-	batch.Queue(`DELETE FROM characters WHERE fetched_at < $1`, cutoff)
+	// A 404 renews fetched_at but no data, so only an available profile keeps a row that no list has confirmed.
+	batch.Queue(`DELETE FROM characters WHERE listed_at < $1 AND (fetched_at < $1 OR status <> 'available')`, cutoff)
+	batch.Queue(`
+		UPDATE characters SET status = 'listed', fetched_at = listed_at,`+clearProfileColumns+` WHERE fetched_at < $1`,
+		cutoff)
 	batch.Queue(`DELETE FROM character_documents WHERE fetched_at < $1`, cutoff)
 	return s.pool.SendBatch(ctx, batch).Close()
 }

@@ -59,10 +59,10 @@ func (s *CharacterStore) ReplaceRoster(
 			// The account list can lag behind a profile by hours, so it does not overwrite a loaded one.
 			batch.Queue(`
 				INSERT INTO characters AS c (account_id, id, region, line, realm_slug, name_slug, publisher_id, name,
-				                             level, class_id, faction, roster_names, fetched_at, validated_at)
-				VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $13)
+				                             level, class_id, faction, roster_names, fetched_at, validated_at, listed_at)
+				VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $13, $13)
 				ON CONFLICT (account_id, region, realm_slug, publisher_id) DO UPDATE SET
-				    id = $2, name_slug = $6, name = $8, roster_names = $12,
+				    id = $2, name_slug = $6, name = $8, roster_names = $12, listed_at = $13,
 				    level = CASE WHEN c.status = 'available' THEN c.level ELSE $9 END,
 				    fetched_at = CASE WHEN c.status = 'available' THEN c.fetched_at ELSE $13 END,
 				    status = CASE WHEN c.status = 'unavailable' AND c.id <> $2 THEN 'listed' ELSE c.status END
@@ -74,17 +74,35 @@ func (s *CharacterStore) ReplaceRoster(
 		if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 			return err
 		}
-		for _, key := range keys {
-			if !slices.Contains(storedKeys, key) {
-				addedCount++
-			}
+		addedKeys, removedKeys := subtractKeys(keys, storedKeys), subtractKeys(storedKeys, keys)
+		addedCount = len(addedKeys)
+		if err := copyTransferredPins(ctx, tx, removedKeys, addedKeys); err != nil {
+			return err
 		}
-		_, err = tx.Exec(ctx, `
-			DELETE FROM characters WHERE account_id = $1 AND region = $2 AND line = $3 AND key <> ALL($4)`,
-			accountID, region, line, keys)
+		_, err = tx.Exec(ctx, `DELETE FROM characters WHERE key = ANY($1)`, removedKeys)
 		return err
 	})
 	return addedCount, err
+}
+
+func subtractKeys(keys, excludedKeys []int64) []int64 {
+	return slices.DeleteFunc(slices.Clone(keys), func(key int64) bool { return slices.Contains(excludedKeys, key) })
+}
+
+// copyTransferredPins pins each added character that has the name and class of a pinned, removed one. A transfer
+// changes the publisher id, so nothing else links the two. The hidden flag is not copied, because a player hides the
+// unavailable row that a transfer leaves.
+func copyTransferredPins(ctx context.Context, tx pgx.Tx, removedKeys, addedKeys []int64) error {
+	_, err := tx.Exec(ctx, `
+		INSERT INTO character_preferences (account_id, region, realm_slug, publisher_id, pinned, hidden)
+		SELECT added.account_id, added.region, added.realm_slug, added.publisher_id, true, false
+		FROM characters removed
+		JOIN character_preferences p USING (account_id, region, realm_slug, publisher_id)
+		JOIN characters added USING (name, class_id)
+		WHERE removed.key = ANY($1) AND added.key = ANY($2) AND p.pinned
+		ON CONFLICT DO NOTHING`,
+		removedKeys, addedKeys)
+	return err
 }
 
 // lockRoster serializes the imports of one account and returns the keys of a roster's stored characters.
