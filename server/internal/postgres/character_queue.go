@@ -34,6 +34,9 @@ func (s *CharacterStore) QueueRows(
 	var isQueued bool
 	isEveryRow := request.Scope == character.ScopeAll
 	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		if err := lockAccount(ctx, tx, view.AccountID); err != nil {
+			return err
+		}
 		result, err := tx.Exec(ctx, `
 			INSERT INTO roster_refreshes AS f (account_id, region, locale, started_at, queued_at)
 			VALUES ($1, $2, $3, $4, $4)

@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/pgtype/zeronull"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"ninefold/server/internal/auth"
 	"ninefold/server/internal/character"
 	"ninefold/server/internal/game"
 )
@@ -105,9 +106,16 @@ func copyTransferredPins(ctx context.Context, tx pgx.Tx, removedKeys, addedKeys 
 	return err
 }
 
-// lockRoster serializes the imports of one account and returns the keys of a roster's stored characters.
+// lockAccount serializes the transactions that lock several characters of one account, which would otherwise
+// deadlock. It returns auth.ErrNoSession when the account has been deleted.
+func lockAccount(ctx context.Context, tx pgx.Tx, accountID int64) error {
+	err := tx.QueryRow(ctx, `SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE`, accountID).Scan()
+	return replaceNoRows(err, auth.ErrNoSession)
+}
+
+// lockRoster locks the account and returns the keys of a roster's stored characters.
 func lockRoster(ctx context.Context, tx pgx.Tx, accountID int64, region game.Region, line game.Line) ([]int64, error) {
-	if _, err := tx.Exec(ctx, `SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE`, accountID); err != nil {
+	if err := lockAccount(ctx, tx, accountID); err != nil {
 		return nil, err
 	}
 	rows, _ := tx.Query(ctx, `SELECT key FROM characters WHERE account_id = $1 AND region = $2 AND line = $3`,
@@ -115,13 +123,13 @@ func lockRoster(ctx context.Context, tx pgx.Tx, accountID int64, region game.Reg
 	return pgx.CollectRows(rows, pgx.RowTo[int64])
 }
 
-// SaveImportResult implements character.RosterStore.
+// SaveImportResult implements character.RosterStore. It does nothing for an account that has been deleted.
 func (s *CharacterStore) SaveImportResult(
 	ctx context.Context, accountID int64, region game.Region, failure string, now time.Time,
 ) error {
 	_, err := s.pool.Exec(ctx, `
 		INSERT INTO rosters (account_id, region, failure, imported_at)
-		VALUES ($1, $2, $3, CASE WHEN $3 = '' THEN $4::timestamptz END)
+		SELECT id, $2, $3, CASE WHEN $3 = '' THEN $4::timestamptz END FROM accounts WHERE id = $1 FOR KEY SHARE
 		ON CONFLICT (account_id, region) DO UPDATE
 		SET failure = excluded.failure, imported_at = coalesce(excluded.imported_at, rosters.imported_at)`,
 		accountID, region, failure, now)
