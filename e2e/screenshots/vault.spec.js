@@ -16,9 +16,9 @@ async function captureRowSheet({ page, t, capture }, rowName, fileName) {
 
 test('Vault tab', async ({ app, page, t, capture, control }) => {
     await app.signIn('Rich account');
-    await control('idle');
     await app.openTab('Vault');
     await expect(getBoardLine(page, t, 'Azurathiel')).toBeVisible();
+    await control('idle');
     await capture('tab', { fullHeight: true });
 
     await getButton(page, t('vault.sort.title')).click();
@@ -56,6 +56,9 @@ test('edit count', async ({ app, page, t, capture }) => {
 
 test('counts against a baseline', async ({ app, page, t, capture, control }) => {
     await app.signIn('Rich account');
+    await app.openTab('Vault');
+    // Ironbrand has not played this week, so its first load is its baseline.
+    await getBoardLine(page, t, 'Ironbrand').click();
     await control('idle');
     const runs = [{ keyLevel: 7 }, { keyLevel: 5 }, { keyLevel: 4 }, { isHeroic: true }];
     await control('characters/play', {
@@ -64,20 +67,19 @@ test('counts against a baseline', async ({ app, page, t, capture, control }) => 
         delves: [{ tier: 6 }, { tier: 6 }, { tier: 7 }]
     });
     await control('clock', { advanceMs: 3_600_000 });
-    await control('jobs', { name: 'vault-baselines' });
     await control('jobs', { name: 'vault-recheck' });
-    await app.openTab('Vault');
-    await getBoardLine(page, t, 'Ironbrand').click();
     await expect(page.getByText(t('vault.accuracy.estimated')).first()).toBeVisible();
     await capture('character-estimated', { fullHeight: true });
     await captureRowSheet({ page, t, capture }, 'dungeons', 'sheet-repeats');
 });
 
-test('after the reset, offline', async ({ app, page, t, capture, control }) => {
+test('after the reset, offline', async ({ app, page, t, capture }) => {
     await app.signIn('Spec account');
-    await control('idle');
     await app.openTab('Vault');
     await expect(getBoardLine(page, t, 'Thornhide')).toBeVisible();
+    await expect
+        .poll(async () => JSON.stringify(await app.callService('storage', 'getEntries')))
+        .toContain('raidKills\\":5');
     await app.setOnline(false);
     await page.clock.install({ time: Date.now() + 7 * DAY_MS });
     await app.restart();

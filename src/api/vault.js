@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { CHARACTERS_PATH } from 'api/characters';
+import { CHARACTERS_PATH, getCharacterPath } from 'api/characters';
 import { useApi } from 'api/client';
 import { useApiCache, useApiQuery } from 'api/queries';
 import { updateCharacter } from 'domain/roster';
@@ -27,7 +27,7 @@ export function useVaultContent() {
 export function useEditVaultCount({ characterId, weekStart }, rowName) {
     const api = useApi();
     const cache = useApiCache();
-    const path = `/characters/${encodeURIComponent(characterId)}/vault/edits/${rowName}`;
+    const path = `${getCharacterPath(characterId)}/vault/edits/${rowName}`;
 
     return useMutation({
         mutationFn: (count) => (count === null ? api.delete(path) : api.put(path, { count, weekStart })),

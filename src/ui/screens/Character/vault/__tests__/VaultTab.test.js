@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useCharacters } from 'api/characters';
+import { pressButton } from 'dev/testing/pressButton';
 import { createProblem, renderScreen } from 'dev/testing/renderApp';
 import { buildVaultCharacter, buildVaultRoster, buildVaultRow } from 'dev/testing/vaultFixtures';
 import { VaultTab } from 'ui/screens/Character/vault/VaultTab';
@@ -40,10 +41,6 @@ function buildCharacterWithRow(rowName, count, changes) {
 
 const buildEditedCharacter = () =>
     buildCharacterWithRow('world', 2, { accuracy: 'edited', observedCount: 0, activities: [] });
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test("describes each slot's reward or progress", async () => {
     await renderVaultTab(buildVaultCharacter('Emberlyn', { raid: 3 }));
