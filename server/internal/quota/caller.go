@@ -40,11 +40,6 @@ func WithAddress(ctx context.Context, address string) context.Context {
 	return context.WithValue(ctx, callerContextKey{}, caller{priority: Guest, key: address})
 }
 
-// GetPriority returns the priority of ctx.
-func GetPriority(ctx context.Context) Priority {
-	return getCaller(ctx).priority
-}
-
 func getCaller(ctx context.Context) caller {
 	if value, ok := ctx.Value(callerContextKey{}).(caller); ok {
 		return value

@@ -10,7 +10,7 @@ import (
 )
 
 // Share is background.Share for a task that spends quota, which the caller that starts the task pays for.
-// Only callers of one priority share a task, so that a player never waits in the place of a guest or a job.
+// Only callers of one priority share a task, so that a player never waits at the priority of a guest or a job.
 func Share[T any](
 	ctx context.Context, tasks *background.Group, key string, task func(context.Context) (T, error),
 ) (T, error) {
