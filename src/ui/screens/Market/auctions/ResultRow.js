@@ -10,7 +10,7 @@ import { IconButton } from 'ui/components/IconButton';
 import { useFormat } from 'ui/hooks/useFormat';
 import { Text } from 'ui/primitives/Text';
 import { ItemIcon } from 'ui/screens/Market/items/ItemIcon';
-import { ItemName } from 'ui/screens/Market/items/ItemName';
+import { ItemSummary } from 'ui/screens/Market/items/ItemSummary';
 import { useAuctionText } from 'ui/screens/Market/items/useAuctionText';
 import { MoneyAmount, useMoneyText } from 'ui/widgets/MoneyAmount';
 
@@ -67,17 +67,18 @@ function Row({ item, market, qualifier, isPriceKnown, isWatched, onOpen, onToggl
             }
         >
             <ItemIcon item={item} line={market.line} />
-            <ItemName item={item} name={item.itemName} captions={[supply, qualifierText]} />
-            {isListed && (
-                <View style={styles.price}>
-                    <MoneyAmount copper={item.priceCopper} />
-                    {warning && (
-                        <Text variant='micro' color={colors.warning}>
-                            {warning}
-                        </Text>
-                    )}
-                </View>
-            )}
+            <ItemSummary item={item} name={item.itemName} captions={[supply, qualifierText]}>
+                {isListed && (
+                    <View style={styles.price}>
+                        <MoneyAmount copper={item.priceCopper} />
+                        {warning && (
+                            <Text variant='micro' color={colors.warning}>
+                                {warning}
+                            </Text>
+                        )}
+                    </View>
+                )}
+            </ItemSummary>
         </CardRow>
     );
 }

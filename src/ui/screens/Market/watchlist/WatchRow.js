@@ -7,7 +7,7 @@ import { CardRow } from 'ui/components/CardRow';
 import { Sparkline } from 'ui/components/Sparkline';
 import { Text } from 'ui/primitives/Text';
 import { ItemIcon } from 'ui/screens/Market/items/ItemIcon';
-import { ItemName } from 'ui/screens/Market/items/ItemName';
+import { ItemSummary } from 'ui/screens/Market/items/ItemSummary';
 import { toChartPoints } from 'ui/screens/Market/items/PriceHistory';
 import { useAuctionText } from 'ui/screens/Market/items/useAuctionText';
 import { unwatchItem } from 'ui/screens/Market/items/watchlistActions';
@@ -34,22 +34,23 @@ function Row({ entry, qualifier, isPriceKnown, onOpen, ...position }) {
         <CardRow {...position} style={styles.card}>
             <SwipeToDelete onPress={() => onOpen(entry.id)} onDelete={() => unwatchItem(entry)} style={styles.content}>
                 <ItemIcon item={item} line={entry.line} />
-                <ItemName item={item} name={formatItemName(item)} captions={[formatQualifier(item, qualifier)]} />
-                <Sparkline
-                    width={44}
-                    points={toChartPoints(item.history)}
-                    color={changeRatio === null ? colors.accent : getPriceChangeColor(changeRatio)}
-                />
-                <View style={styles.price}>
-                    {item.priceCopper === null ? (
-                        <Text variant='caption' color={colors.textSecondary}>
-                            {t(isPriceKnown ? 'auctions.item.none' : 'auctions.item.noPrice')}
-                        </Text>
-                    ) : (
-                        <MoneyAmount copper={item.priceCopper} />
-                    )}
-                    {changeRatio !== null && <PriceChange ratio={changeRatio} />}
-                </View>
+                <ItemSummary item={item} name={formatItemName(item)} captions={[formatQualifier(item, qualifier)]}>
+                    <Sparkline
+                        width={44}
+                        points={toChartPoints(item.history)}
+                        color={changeRatio === null ? colors.accent : getPriceChangeColor(changeRatio)}
+                    />
+                    <View style={styles.price}>
+                        {item.priceCopper === null ? (
+                            <Text variant='caption' color={colors.textSecondary}>
+                                {t(isPriceKnown ? 'auctions.item.none' : 'auctions.item.noPrice')}
+                            </Text>
+                        ) : (
+                            <MoneyAmount copper={item.priceCopper} />
+                        )}
+                        {changeRatio !== null && <PriceChange ratio={changeRatio} />}
+                    </View>
+                </ItemSummary>
             </SwipeToDelete>
         </CardRow>
     );
