@@ -1,12 +1,14 @@
 import { DarkTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
-import { colors, fonts } from 'assets/theme';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
+import { colors, fonts, withAlpha } from 'assets/theme';
 
+// Paper's Babel plugin cannot import MD3DarkTheme by itself, so extending it would bundle every component.
 export const paperTheme = {
-    ...MD3DarkTheme,
+    ...DefaultTheme,
+    dark: true,
     fonts: configureFonts({ config: { fontFamily: fonts.medium, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-        ...MD3DarkTheme.colors,
+        ...DefaultTheme.colors,
         primary: colors.accent,
         onPrimary: colors.textOnAccent,
         background: colors.background,
@@ -14,6 +16,8 @@ export const paperTheme = {
         onSurface: colors.text,
         surfaceVariant: colors.sheet,
         onSurfaceVariant: colors.textSecondary,
+        surfaceDisabled: colors.fillStrong,
+        onSurfaceDisabled: withAlpha(colors.text, 0.38),
         inverseSurface: colors.sheet,
         inverseOnSurface: colors.text,
         inversePrimary: colors.accent,
