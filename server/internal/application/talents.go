@@ -7,9 +7,6 @@ type talentFeature struct {
 }
 
 func (a *Application) wireTalentFeature() error {
-	if err := a.Season.Talents.Validate(); err != nil {
-		return err
-	}
 	a.Talents = talent.NewService(a.Publisher, a.Cache, a.Characters, a.Season.Talents, a.Logger)
 	a.handlers.Talents = a.Talents
 	return nil

@@ -4,6 +4,7 @@ package season
 import (
 	"bytes"
 	_ "embed"
+	"errors"
 	"fmt"
 	"os"
 
@@ -40,7 +41,7 @@ func Load(path string) (*Data, error) {
 	if data.MaxLevel <= 0 {
 		return nil, fmt.Errorf("season file %q: maxLevel must be positive, got %d", path, data.MaxLevel)
 	}
-	if err := data.Vault.Validate(); err != nil {
+	if err := errors.Join(data.Vault.Validate(), data.Talents.Validate()); err != nil {
 		return nil, fmt.Errorf("season file %q: %w", path, err)
 	}
 	return &data, nil

@@ -1,13 +1,19 @@
 package season
 
 import (
+	"bytes"
+	"os"
+	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 )
 
-func TestTalentsValidate_RefusesAMissingPointLimit(t *testing.T) {
-	talents := Talents{PointLimits: TalentPointLimits{Class: 34, Spec: 34}, ApexMaxRank: 4}
+func TestLoad_RefusesATalentPointLimitOfZero(t *testing.T) {
+	path := filepath.Join(t.TempDir(), "season.yaml")
+	require.NoError(t, os.WriteFile(path, bytes.Replace(embeddedFile, []byte("hero: 13"), []byte("hero: 0"), 1), 0o600))
 
-	require.ErrorContains(t, talents.Validate(), "talents.pointLimits")
+	_, err := Load(path)
+
+	require.ErrorContains(t, err, "talents.pointLimits")
 }
