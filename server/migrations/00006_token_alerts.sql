@@ -78,14 +78,14 @@ CREATE TABLE mail_deliveries (
 
 CREATE INDEX mail_deliveries_account ON mail_deliveries (account_id);
 
--- One row for each confirmation mail of the last day. It outlives the account, so the address limit does too.
+-- One row for each confirmation mail of the last day. It outlives the account, so deleting one resets no limit.
 CREATE TABLE confirmation_mails (
-    account_id   bigint REFERENCES accounts ON DELETE SET NULL,
+    account_hash bytea       NOT NULL,
     address_hash bytea       NOT NULL,
     sent_at      timestamptz NOT NULL
 );
 
-CREATE INDEX confirmation_mails_account ON confirmation_mails (account_id);
+CREATE INDEX confirmation_mails_account ON confirmation_mails (account_hash);
 CREATE INDEX confirmation_mails_address ON confirmation_mails (address_hash);
 
 -- +goose Down

@@ -190,6 +190,18 @@ func TestConfirmationMails_AreLimitedForAnAccount(t *testing.T) {
 	sendAddress(f.player, "d@example.com", "en").RequireProblem(http.StatusTooManyRequests, "email_rate_limited")
 }
 
+func TestConfirmationMails_StayLimitedAfterTheAccountIsDeleted(t *testing.T) {
+	f := startServerWithMail(t)
+	for range 3 {
+		f.requestCode()
+	}
+	requireStatus(t, http.StatusNoContent, f.player.Send(http.MethodDelete, "/account", nil))
+
+	response := sendAddress(f.server.SignIn(standin.EmptyAccountID, "eu"), "other@example.com", "en")
+
+	response.RequireProblem(http.StatusTooManyRequests, "email_rate_limited")
+}
+
 func TestConfirmationMails_AreLimitedForAnAddressInAnySpelling(t *testing.T) {
 	f := startServerWithMail(t)
 	for range 5 {
@@ -197,7 +209,7 @@ func TestConfirmationMails_AreLimitedForAnAddressInAnySpelling(t *testing.T) {
 		f.server.Clock.Advance(time.Hour)
 	}
 
-	response := sendAddress(f.server.SignIn(standin.SpecAccountID, "eu"), "Player+wow@Example.com", "en")
+	response := sendAddress(f.server.SignIn(standin.SpecAccountID, "eu"), "Pla.yer+wow@Example.com", "en")
 
 	response.RequireProblem(http.StatusTooManyRequests, "email_rate_limited")
 }

@@ -25,9 +25,9 @@ func ParseAddress(typedAddress string) (string, error) {
 	return address, nil
 }
 
-// normalizeMailbox removes letter case and a "+tag", so that spellings of one mailbox share a rate limit.
+// normalizeMailbox removes letter case, dots in the name and a "+tag", so that spellings of one mailbox share a rate limit.
 func normalizeMailbox(address string) string {
 	localPart, domain, _ := strings.Cut(strings.ToLower(address), "@")
 	name, _, _ := strings.Cut(localPart, "+")
-	return name + "@" + domain
+	return strings.ReplaceAll(name, ".", "") + "@" + domain
 }

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"math/big"
+	"strconv"
 	"strings"
 	"time"
 
@@ -74,7 +75,7 @@ type EmailStore interface {
 	// FindSubscription returns StatusNone for an account without an address.
 	FindSubscription(ctx context.Context, accountID int64) (Subscription, error)
 	// ReserveConfirmationMail counts one mail, or returns ErrEmailRateLimited.
-	ReserveConfirmationMail(ctx context.Context, accountID int64, addressHash []byte, now time.Time) error
+	ReserveConfirmationMail(ctx context.Context, accountHash, addressHash []byte, now time.Time) error
 	SavePendingSubscription(ctx context.Context, accountID int64, recipient Recipient, codeHash []byte,
 		expiresAt time.Time) error
 	// ConfirmSubscription uses up one attempt. It returns ErrCodeWrong or ErrCodeExpired when it does not confirm.
@@ -128,8 +129,9 @@ func (s *EmailService) Subscribe(
 
 // sendCode stores the subscription after the mail is sent, so that a failure leaves the previous one in place.
 func (s *EmailService) sendCode(ctx context.Context, accountID int64, recipient Recipient) error {
+	accountHash := secret.HashToken(strconv.FormatInt(accountID, 10))
 	addressHash := secret.HashToken(normalizeMailbox(recipient.Address))
-	if err := s.Store.ReserveConfirmationMail(ctx, accountID, addressHash, s.Now()); err != nil {
+	if err := s.Store.ReserveConfirmationMail(ctx, accountHash, addressHash, s.Now()); err != nil {
 		return err
 	}
 	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))

@@ -30,20 +30,18 @@ func (s *EmailStore) FindSubscription(ctx context.Context, accountID int64) (not
 }
 
 // ReserveConfirmationMail counts one mail against the account's and the address's limits.
-func (s *EmailStore) ReserveConfirmationMail(
-	ctx context.Context, accountID int64, addressHash []byte, now time.Time,
-) error {
+func (s *EmailStore) ReserveConfirmationMail(ctx context.Context, accountHash, addressHash []byte, now time.Time) error {
 	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
 		// The lock makes concurrent requests count each other's rows.
 		if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext('confirmation_mails'), 0)`); err != nil {
 			return err
 		}
 		result, err := tx.Exec(ctx, `
-			INSERT INTO confirmation_mails (account_id, address_hash, sent_at)
+			INSERT INTO confirmation_mails (account_hash, address_hash, sent_at)
 			SELECT $1, $2, $3
-			WHERE (SELECT count(*) FROM confirmation_mails WHERE account_id = $1 AND sent_at > $4) < $5
+			WHERE (SELECT count(*) FROM confirmation_mails WHERE account_hash = $1 AND sent_at > $4) < $5
 				AND (SELECT count(*) FROM confirmation_mails WHERE address_hash = $2 AND sent_at > $6) < $7`,
-			accountID, addressHash, now,
+			accountHash, addressHash, now,
 			now.Add(-notification.AccountLimitWindow), notification.MaxMailsPerAccount,
 			now.Add(-notification.AddressLimitWindow), notification.MaxMailsPerAddress)
 		if err == nil && result.RowsAffected() == 0 {
