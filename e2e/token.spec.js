@@ -64,6 +64,28 @@ test('an alert whose acknowledgement is lost is not shown again after a restart'
     expect(await token.listNotificationTitles()).toEqual([NOTIFICATION_TITLE]);
 });
 
+test('an alert shows once when another instance stops between the commit and the send', async ({
+    page,
+    app,
+    control,
+    token
+}) => {
+    await token.openSignedIn();
+    await token.addAlert('below', '200,000');
+    await control('token', { region: 'eu', priceCopper: LOW_PRICE_COPPER });
+    await control('token/poll-and-stop', { region: 'eu' });
+    const acknowledgement = page.waitForResponse(`${app.apiUrl}/push-events/*`);
+
+    await Promise.all([control('jobs', { name: 'token-price' }), control('jobs', { name: 'alert-push' })]);
+    await control('jobs', { name: 'alert-push' });
+    await acknowledgement;
+    await app.restart();
+    await app.openTab('Market');
+
+    await expect(token.getAlertRow('below', '200,000')).toContainText('Triggered');
+    expect(await token.listNotificationTitles()).toEqual([NOTIFICATION_TITLE]);
+});
+
 test('a confirmed address receives the alert, and its link unsubscribes', async ({ page, control, token }) => {
     const recipient = 'player@example.com';
     await token.openSignedIn();

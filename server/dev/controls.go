@@ -6,6 +6,7 @@ import (
 
 	"ninefold/server/dev/standin"
 	"ninefold/server/internal/application"
+	"ninefold/server/internal/game"
 )
 
 // registerServerControls adds the control routes that act on our server instead of the stand-in.
@@ -16,6 +17,9 @@ func registerServerControls(ctx context.Context, publisher *standin.Server, app 
 	standin.HandleControl(publisher, "/idle", func(struct{}) (any, error) {
 		app.Tasks.WaitUntilIdle()
 		return nil, nil
+	})
+	standin.HandleControl(publisher, "/token/poll-and-stop", func(input struct{ Region game.Region }) (any, error) {
+		return nil, pollTokenAndStop(ctx, app, input.Region)
 	})
 	standin.HandleControl(publisher, "/sessions/expire", func(struct{}) (any, error) {
 		_, err := app.Pool.Exec(ctx, `UPDATE sessions SET expires_at = $1`, app.Now())
