@@ -50,9 +50,14 @@ paths:
   /alerts:
     get:
       operationId: listAlerts
-      summary: Lists the account's price alerts in a region, oldest first.
+      summary: Lists the account's price alerts, oldest first.
       parameters:
-        - $ref: '#/components/parameters/Region'
+        - name: region
+          in: query
+          description: Without it, the alerts of every region are listed.
+          x-go-type-skip-optional-pointer: true
+          schema:
+            $ref: '#/components/schemas/Region'
       responses:
         '200':
           description: The alerts.
@@ -70,11 +75,11 @@ paths:
           $ref: '#/components/responses/Problem'
     put:
       operationId: saveAlert
-      summary: Creates one alert, or changes the alert that id and version name.
+      summary: Creates one alert, or changes the alert with id.
       description: >
         Answers 409 alert_limit_reached for a sixth alert in a region, 409 alert_duplicate when another alert has the
-        same target and direction, 409 alert_changed when version is not the current one, and 404 alert_not_found
-        when the alert was deleted.
+        same target and direction, 409 alert_changed when version (or, without one, lastFiredAt) is not the current
+        one, and 404 alert_not_found when the alert was deleted.
       requestBody:
         required: true
         content:
@@ -117,6 +122,7 @@ paths:
     put:
       operationId: registerDevice
       summary: Issues a push token for this device, or confirms the one that it has.
+      description: Only the server issues tokens. Any other pushToken is replaced by the one in the response.
       requestBody:
         required: true
         content:
@@ -377,6 +383,11 @@ schemas:
         format: int32
         minimum: 1
         description: The version that the client last read. A new alert has none.
+      lastFiredAt:
+        type: integer
+        format: int64
+        nullable: true
+        description: The value that the client last read. It is compared only when there is no version, and never stored.
   AlertEvent:
     type: object
     required: [id, alertId, region, targetGold, direction, priceCopper, firedAt]

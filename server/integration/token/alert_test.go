@@ -19,6 +19,18 @@ func TestAlerts_RequireASession(t *testing.T) {
 	sendNewAlert(guest, alert.DirectionBelow, 1).RequireProblem(http.StatusUnauthorized, "unauthenticated")
 }
 
+func TestListAlerts_CoversEveryRegionWithoutTheParameter(t *testing.T) {
+	_, player := startServer(t)
+	createAlert(player)
+	usInput := alert.Input{Region: "us", Direction: "below", TargetGold: 1}
+	requireStatus(t, http.StatusOK, player.Send(http.MethodPut, "/alerts", usInput))
+
+	actual := testserver.Decode[struct{ Alerts []alert.Alert }](player.Get("/alerts")).Alerts
+
+	require.Len(t, actual, 2)
+	require.Len(t, listAlerts(player), 1)
+}
+
 func TestSaveAlert_RefusesAnInvalidTarget(t *testing.T) {
 	_, player := startServer(t)
 

@@ -149,6 +149,15 @@ func TestPushToken_IsRefusedAfterTheAccountIsDeleted(t *testing.T) {
 	device.Get("/push-events").RequireProblem(http.StatusUnauthorized, "push_token_invalid")
 }
 
+func TestRegistration_ReplacesATokenThatTheServerDidNotIssue(t *testing.T) {
+	server, player := startServer(t)
+
+	pushToken := sendRegistration(player, "chosen-by-the-client")
+
+	requireStatus(t, http.StatusOK, server.NewClient(pushToken).Get("/push-events"))
+	requireStatus(t, http.StatusUnauthorized, server.NewClient("chosen-by-the-client").Get("/push-events"))
+}
+
 func TestRegistration_KeepsTheAccountsOwnToken(t *testing.T) {
 	server, player := startServer(t)
 	device := registerDevice(server, player)

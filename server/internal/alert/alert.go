@@ -17,7 +17,7 @@ var (
 		"an account has at most %d alerts in a region", MaxPerRegion)
 	ErrDuplicate = problem.New(problem.Conflict, "alert_duplicate",
 		"another alert in the region has the same targetGold and direction")
-	ErrChanged  = problem.New(problem.Conflict, "alert_changed", "version is not the alert's current version")
+	ErrChanged  = problem.New(problem.Conflict, "alert_changed", "the alert has changed since this version or lastFiredAt")
 	ErrNotFound = problem.New(problem.NotFound, "alert_not_found", "the account has no alert with this id")
 )
 
@@ -51,14 +51,23 @@ type Alert struct {
 	Version     int32       `json:"version"`
 }
 
-// Input creates an alert when Version is 0, and otherwise changes that version of the alert with ID.
+func (a Alert) getLastFiredAt() int64 {
+	if a.LastFiredAt == nil {
+		return 0
+	}
+	return *a.LastFiredAt
+}
+
+// Input creates or changes the alert with ID. Version, or without it LastFiredAt, is the state that the client last
+// read, so that a change from a stale list can be refused.
 type Input struct {
-	ID         uuid.UUID   `json:"id,omitzero"`
-	Region     game.Region `json:"region"`
-	TargetGold int64       `json:"targetGold"`
-	Direction  Direction   `json:"direction"`
-	State      State       `json:"state,omitzero"`
-	Version    int32       `json:"version,omitzero"`
+	ID          uuid.UUID   `json:"id,omitzero"`
+	Region      game.Region `json:"region"`
+	TargetGold  int64       `json:"targetGold"`
+	Direction   Direction   `json:"direction"`
+	State       State       `json:"state,omitzero"`
+	Version     int32       `json:"version,omitzero"`
+	LastFiredAt int64       `json:"lastFiredAt,omitzero"`
 }
 
 // Event records that an alert fired. FiredAt is in epoch milliseconds.

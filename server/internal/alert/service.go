@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"log/slog"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -26,7 +27,7 @@ type Service struct {
 	Logger *slog.Logger
 }
 
-// ListAlerts returns the account's alerts in region, oldest first.
+// ListAlerts returns the account's alerts in region, or in every region when it is empty, oldest first.
 func (s *Service) ListAlerts(ctx context.Context, accountID int64, region game.Region) ([]Alert, error) {
 	return s.Store.ListAlerts(ctx, accountID, region)
 }
@@ -34,6 +35,11 @@ func (s *Service) ListAlerts(ctx context.Context, accountID int64, region game.R
 // SaveAlert creates or changes an alert.
 func (s *Service) SaveAlert(ctx context.Context, accountID int64, input Input) (saved Alert, err error) {
 	input.State = cmp.Or(input.State, StateActive)
+	if input.Version == 0 && input.ID != uuid.Nil {
+		if input.Version, err = s.resolveVersion(ctx, accountID, input); err != nil {
+			return Alert{}, err
+		}
+	}
 	if input.Version == 0 {
 		input.ID = cmp.Or(input.ID, uuid.New())
 		saved, err = s.Store.CreateAlert(ctx, accountID, input)
@@ -44,6 +50,25 @@ func (s *Service) SaveAlert(ctx context.Context, accountID int64, input Input) (
 		s.publishChange(ctx, accountID)
 	}
 	return saved, err
+}
+
+// resolveVersion returns the version that an input without one changes, or 0 when it is a new alert.
+func (s *Service) resolveVersion(ctx context.Context, accountID int64, input Input) (int32, error) {
+	alerts, err := s.Store.ListAlerts(ctx, accountID, input.Region)
+	if err != nil {
+		return 0, err
+	}
+	index := slices.IndexFunc(alerts, func(stored Alert) bool { return stored.ID == input.ID })
+	switch {
+	case index < 0 && input.LastFiredAt == 0:
+		return 0, nil
+	case index < 0:
+		return 0, ErrNotFound
+	case alerts[index].getLastFiredAt() != input.LastFiredAt:
+		return 0, ErrChanged
+	default:
+		return alerts[index].Version, nil
+	}
 }
 
 // DeleteAlert deletes the given version of an alert.

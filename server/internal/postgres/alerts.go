@@ -26,10 +26,10 @@ var alertErrorsByConstraint = map[string]error{
 	"alerts_unique_target": alert.ErrDuplicate,
 }
 
-// ListAlerts returns the account's alerts in region, oldest first.
+// ListAlerts returns the account's alerts in region, or in every region when it is empty, oldest first.
 func (s *AlertStore) ListAlerts(ctx context.Context, accountID int64, region game.Region) ([]alert.Alert, error) {
 	rows, _ := s.Pool.Query(ctx, `
-		SELECT `+alertColumns+` FROM alerts WHERE account_id = $1 AND region = $2 ORDER BY sort_order`,
+		SELECT `+alertColumns+` FROM alerts WHERE account_id = $1 AND $2 IN (region, '') ORDER BY sort_order`,
 		accountID, region)
 	return pgx.CollectRows(rows, scanAlert)
 }
