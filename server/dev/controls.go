@@ -30,7 +30,19 @@ func registerServerControls(ctx context.Context, publisher *standin.Server, app 
 // seedDatabase stores the history that a server would have gathered over weeks.
 func seedDatabase(ctx context.Context, publisher *standin.Server, app *application.Application) error {
 	return errors.Join(
+		deletePreviousActivity(ctx, app),
 		seedTokenHistory(ctx, publisher, app), seedAuctionHistory(ctx, publisher, app), seedVaultHistory(ctx, publisher, app))
+}
+
+// deletePreviousActivity removes what the server saw of the test accounts before this start. The stand-in dates its
+// fixtures anew at each start, so the same runs would otherwise count twice.
+func deletePreviousActivity(ctx context.Context, app *application.Application) error {
+	_, err := app.Pool.Exec(ctx, `
+		WITH fixtures AS (SELECT key FROM characters WHERE account_id = ANY ($1)),
+		     observations AS (DELETE FROM vault_observations WHERE character_key IN (SELECT key FROM fixtures))
+		DELETE FROM roster_refreshes WHERE account_id = ANY ($1)`,
+		[]int64{standin.SpecAccountID, standin.RichAccountID})
+	return err
 }
 
 // scheduleWeeklyActivity refills the vaults of a server that keeps running across a reset.

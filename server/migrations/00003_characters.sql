@@ -33,6 +33,8 @@ CREATE TABLE characters (
     mplus_season   integer     NOT NULL DEFAULT 0,
     last_logout_at timestamptz,
     failure        text        NOT NULL DEFAULT '',
+    -- When the account's character list last had the row. It dates the roster fields, as fetched_at dates the profile.
+    listed_at      timestamptz NOT NULL DEFAULT 'epoch',
     fetched_at     timestamptz NOT NULL,
     validated_at   timestamptz NOT NULL,
     -- A rename keeps these columns. A transfer changes the realm and the publisher id.
