@@ -141,7 +141,7 @@ function ResultsFooter({ search, shownCount, totalCount, onLoadMore }) {
             <Text
                 variant='caption'
                 align='center'
-                aria-live='polite'
+                accessibilityLiveRegion='polite'
                 color={search.isFetchNextPageError ? colors.negative : colors.textSecondary}
             >
                 {search.isFetchNextPageError
