@@ -59,6 +59,7 @@ export const TalentNode = memo(function TalentNodeView(props) {
             accessibilityActions={onLongPress && [{ name: 'longpress', label: t('talents.node.longPress') }]}
             onAccessibilityAction={() => onLongPress(node)}
             activeOpacity={0.6}
+            hitSlop={layout.hitSlops.get(node.id)}
             delayLongPress={LONG_PRESS_DELAY_MS}
             onPress={() => onPress(node)}
             onLongPress={onLongPress && (() => onLongPress(node))}

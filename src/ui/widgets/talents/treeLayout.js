@@ -1,3 +1,5 @@
+import { sizes } from 'assets/theme';
+
 const MAX_CELL_WIDTH = 76;
 const MAX_NODE_SIZE = 50;
 const NODE_TO_CELL_RATIO = 0.78;
@@ -14,8 +16,25 @@ const VERTICAL_PADDING = 4;
  * @property {number} rowHeight
  * @property {number} nodeSize
  * @property {Map<number, {x: number, y: number}>} centers The centre of each node, by id.
+ * @property {Map<number, {left: number, right: number}>} hitSlops The touch area beyond each node's cell, by id.
  * @property {number[]} gateOffsets The y of each gate's line.
  */
+
+/**
+ * Returns how far the touch area of node extends beyond its cell. A cell that is narrower than a touch target takes
+ * the missing width from the empty cells beside it.
+ * @param {import('domain/talents/rules').TalentTree} tree
+ * @param {import('domain/talents/rules').TalentNode} node
+ * @param {number} cellWidth
+ */
+function calculateHitSlop(tree, node, cellWidth) {
+    const missingWidth = Math.max(0, sizes.touchTarget - cellWidth);
+    const isEmpty = (column) =>
+        column >= 0 &&
+        column < tree.columnCount &&
+        !tree.nodes.some((other) => other.row === node.row && Math.abs(other.column - column) < 0.5);
+    return { left: isEmpty(node.column - 1) ? missingWidth : 0, right: isEmpty(node.column + 1) ? missingWidth : 0 };
+}
 
 /**
  * Returns the geometry of tree when it is centred in width.
@@ -40,6 +59,7 @@ export function calculateTreeLayout(tree, width) {
         rowHeight,
         nodeSize,
         centers: new Map(tree.nodes.map((node) => [node.id, getCenter(node)])),
+        hitSlops: new Map(tree.nodes.map((node) => [node.id, calculateHitSlop(tree, node, cellWidth)])),
         gateOffsets: tree.gates.map((gate) => getRowTop(gate.row) - GATE_HEIGHT / 2)
     };
 }
