@@ -5,7 +5,7 @@ import { COPPER_PER_GOLD } from 'domain/money';
 /** @typedef {Pick<PriceAlert, 'targetGold' | 'direction'>} AlertTarget */
 
 export const MAX_ALERTS_PER_REGION = 5;
-export const MAX_TARGET_GOLD = 10_000_000;
+const MAX_TARGET_GOLD = 10_000_000;
 export const ALERT_DIRECTIONS = ['below', 'above'];
 
 /** Digits in groups of three with one kind of separator, such as 200,000 or 200.000 or 200 000. */

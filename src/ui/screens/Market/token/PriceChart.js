@@ -7,8 +7,6 @@ import { getExtent } from 'ui/components/chartGeometry';
 import { LineChart } from 'ui/components/LineChart';
 import { useFormat } from 'ui/hooks/useFormat';
 
-const LABEL_SIGNIFICANT_DIGITS = 4;
-
 /** The units in which each language abbreviates a large number, largest first. */
 const NUMBER_UNITS = {
     en: [
@@ -39,7 +37,9 @@ export const PriceChart = memo(function PriceChart({ points, alerts, onSelect })
     );
 
     function formatTargets(prices) {
-        const amounts = prices.map((copper) => abbreviateGold(copper / COPPER_PER_GOLD, i18n.language));
+        const amounts = prices.map(
+            (copper) => abbreviateGold(copper / COPPER_PER_GOLD, i18n.language) ?? formatGold(copper)
+        );
         return t('market.chart.target', { amount: amounts.join(' · ') });
     }
 
@@ -74,8 +74,8 @@ function getTickUnit(points) {
     return durationMs > DAY_MS ? 'weekdayTime' : 'time';
 }
 
-/** Returns "200k" or "20만". Hermes on iOS has no compact number notation. */
+/** Returns "200k" or "20만" for a round amount, and otherwise null. Hermes on iOS has no compact number notation. */
 function abbreviateGold(gold, language) {
-    const { size, suffix } = NUMBER_UNITS[language].find((unit) => gold >= unit.size) ?? { size: 1, suffix: '' };
-    return `${Number((gold / size).toPrecision(LABEL_SIGNIFICANT_DIGITS))}${suffix}`;
+    const unit = NUMBER_UNITS[language].find(({ size }) => gold % size === 0);
+    return unit ? `${gold / unit.size}${unit.suffix}` : null;
 }

@@ -38,10 +38,11 @@ export function useAlertList(alerts, priceCopper) {
         requestPermission();
     }
 
+    /** The server refuses every change of an expired session, so the player signs in before typing anything. */
+    const requireSession = (action) => (session.isExpired ? () => openSignIn() : action);
+
     function openNewAlert() {
-        if (session.isExpired) {
-            openSignIn();
-        } else if (alerts.length >= MAX_ALERTS_PER_REGION) {
+        if (alerts.length >= MAX_ALERTS_PER_REGION) {
             showToast(t('market.errors.alert_limit_reached'));
         } else {
             setSheet({ alertId: null });
@@ -75,10 +76,10 @@ export function useAlertList(alerts, priceCopper) {
         // The sheet closes when its alert is deleted on another phone.
         isSheetOpen: sheet !== null && (sheet.alertId === null || editedAlert !== undefined),
         activatingId: saveMutation.isPending ? saveMutation.variables.id : undefined,
-        openNewAlert,
-        openAlert: (alert) => setSheet({ alertId: alert.id }),
+        openNewAlert: requireSession(openNewAlert),
+        openAlert: requireSession((alert) => setSheet({ alertId: alert.id })),
         closeSheet,
-        activateAlert: (alert) => saveActiveAlert(alert).catch(showError),
+        activateAlert: requireSession((alert) => saveActiveAlert(alert).catch(showError)),
         saveForm,
         disableEditedAlert,
         deleteEditedAlert

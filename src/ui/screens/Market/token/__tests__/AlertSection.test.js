@@ -2,8 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createStandInServices } from 'dev/services';
 import { pressButton } from 'dev/testing/pressButton';
-import { createProblem, renderScreen } from 'dev/testing/renderApp';
+import { createProblem, renderScreen, TEST_SESSION } from 'dev/testing/renderApp';
 import { createAlert, createTokenRoutes } from 'dev/testing/tokenFixtures';
+import { expireSession, useSessionStore } from 'stores/session';
 import { TokenTab } from '../TokenTab';
 
 const TRIGGERED_ALERT = createAlert({ state: 'triggered', lastFiredAt: Date.now(), version: 2 });
@@ -155,6 +156,16 @@ describe('the alert list', () => {
         expect(screen.getByLabelText(/^Below 200,000 gold, Triggered/)).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Set alert' })).toBeDisabled();
         expect(screen.getByRole('button', { name: /^Re-arm/ })).toBeDisabled();
+    });
+
+    it('asks to sign in instead of re-arming with an expired session', async () => {
+        const { server } = await renderAlerts({ alerts: [TRIGGERED_ALERT] });
+        act(() => expireSession(TEST_SESSION.accessToken));
+
+        await pressButton(/^Re-arm/);
+
+        expect(useSessionStore.getState().isSignInOpen).toBe(true);
+        expect(listSavedBodies(server)).toEqual([]);
     });
 
     it('stays visible after the session has expired', async () => {

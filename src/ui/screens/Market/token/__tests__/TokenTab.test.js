@@ -72,6 +72,13 @@ describe('TokenTab', () => {
         expect(await screen.findByText(/^Alert \d/)).toHaveTextContent('Alert 200k');
     });
 
+    it('does not round a target on the chart', async () => {
+        await renderTab({ 'GET /alerts': { alerts: [createAlert({ targetGold: 201_550 })] } }, { session: true });
+        await layOutChart();
+
+        expect(await screen.findByText(/^Alert \d/)).toHaveTextContent('Alert 201,550');
+    });
+
     it('explains a history of one price', async () => {
         await renderTab({ 'GET /token/history': { snapshots: [LATEST] } });
 
