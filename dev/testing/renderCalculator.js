@@ -55,7 +55,7 @@ export async function press(name, role = 'button') {
 }
 
 /** Submits the name sheet with `name`. */
-export async function submitBuildName(name, buttonName = 'Save') {
+export async function submitBuildName(name) {
     fireEvent.changeText(await screen.findByLabelText('Build name'), name);
-    await press(buttonName);
+    await press('Save');
 }

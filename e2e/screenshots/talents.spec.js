@@ -164,6 +164,19 @@ test('offline and error', async ({ app, calculator, capture, control, page, t })
     await capture('error');
 });
 
+test('offline in another data language', async ({ app, calculator, capture, page, t }) => {
+    await app.continueAsGuest();
+    const { classTree } = await calculator.pickSpec(FIRE_SPEC_ID);
+    await calculator.spendPoints(classTree, 5);
+    await app.setOnline(false);
+    await app.openTab('Settings');
+    await page.getByRole('button', { name: t('settings.dataLanguage') }).click();
+    await calculator.pickOption('Français');
+    await app.openTab('Talents');
+    await expect(page.getByText(t('talents.missingText.banner'))).toBeVisible();
+    await capture('offline-without-text');
+});
+
 test('a loadout from before a patch', async ({ app, calculator, capture, control }) => {
     await control('talents/loadouts', { state: 'outdated' });
     await control('faults', { match: '/talent-tree/', hang: true });

@@ -53,6 +53,8 @@ export function createQueryCache(storage) {
     return {
         queryClient,
         persistQuery: persister.persisterFn,
+        restorePathQueries: (path) =>
+            persister.restoreQueries(queryClient, { queryKey: [{ path }] }).catch(ignoreCacheFailure),
         removeExpiredQueries: () => persister.persisterGc().catch(ignoreCacheFailure),
         removePathQueries: (path) => removeQueries({ queryKey: [{ path }] }).catch(ignoreCacheFailure),
         removeAccountQueries: () => removeQueries(ACCOUNT_QUERIES),

@@ -1,7 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getCharacterPath } from 'api/characters';
 import { useApiQuery, useApiQueryOptions } from 'api/queries';
+import { useQueryCache } from 'api/queryCache';
 import { HOUR_MS } from 'domain/time';
+import { useDataLocale } from 'stores/settings';
 
 const TALENTS_STALE_TIME_MS = HOUR_MS;
 
@@ -15,6 +17,42 @@ function describeTalentsQuery(specId) {
  */
 export function useSpecTalents(specId) {
     return useApiQuery(describeTalentsQuery(specId));
+}
+
+/**
+ * Finds the trees of a specialization that this device stored for any region and locale, without a request. It
+ * prefers the data language, and then the newest copy. The data is null when there is none.
+ * @param {number} specId
+ * @param {boolean} enabled
+ * @returns {import('@tanstack/react-query').UseQueryResult<{
+ *     talents: import('domain/talents/build').SpecTalents, updatedAt: number, isInDataLanguage: boolean
+ * } | null>}
+ */
+export function useStoredSpecTalents(specId, enabled) {
+    const { queryClient, restorePathQueries } = useQueryCache();
+    const language = getLanguage(useDataLocale());
+    const { path } = describeTalentsQuery(specId);
+
+    async function findStoredCopy() {
+        await restorePathQueries(path);
+        const copies = queryClient
+            .getQueryCache()
+            .findAll({ queryKey: [{ path }], predicate: ({ state }) => state.data !== undefined })
+            .map(({ queryKey: [{ params }], state }) => ({
+                talents: state.data,
+                updatedAt: state.dataUpdatedAt,
+                isInDataLanguage: getLanguage(params.locale) === language
+            }))
+            .sort((a, b) => b.updatedAt - a.updatedAt);
+        return copies.find((copy) => copy.isInDataLanguage) ?? copies[0] ?? null;
+    }
+
+    const queryKey = [{ storedPath: path, language }];
+    return useQuery({ queryKey, queryFn: findStoredCopy, enabled, networkMode: 'always', gcTime: 0 });
+}
+
+function getLanguage(locale) {
+    return locale.split('_')[0];
 }
 
 /**

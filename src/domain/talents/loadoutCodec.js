@@ -10,7 +10,7 @@ const VERSION = 2;
 const FIELD_WIDTHS = { version: 8, specId: 16, treeHash: 128, flag: 1, rank: 6, choiceIndex: 2 };
 
 /** The game's strings have about 125 characters. */
-export const MAX_LOADOUT_LENGTH = 500;
+const MAX_LOADOUT_LENGTH = 500;
 
 /** A string that cannot be imported. */
 export class LoadoutError extends Error {

@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { spacing } from 'assets/theme';
 import { buildNameSchema, MAX_BUILD_NAME_LENGTH } from 'domain/talents/build';
 import { BottomSheet } from 'ui/components/BottomSheet';
 import { Button } from 'ui/components/Button';
@@ -17,8 +15,8 @@ const resolver = zodResolver(z.object({ name: buildNameSchema }));
  * @param {boolean} props.visible
  * @param {string} props.title
  * @param {string} [props.initialName]
+ * @param {string} [props.hint] Replaces the example names.
  * @param {(name: string) => unknown} props.onSave
- * @param {(name: string) => unknown} [props.onSaveAsNew] Adds a second button.
  * @param {() => void} props.onClose
  */
 export function BuildNameSheet({ visible, title, onClose, ...formProps }) {
@@ -29,10 +27,10 @@ export function BuildNameSheet({ visible, title, onClose, ...formProps }) {
     );
 }
 
-function BuildNameForm({ initialName = '', onSave, onSaveAsNew }) {
+function BuildNameForm({ initialName = '', hint, onSave }) {
     const { t } = useTranslation();
     const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: { name: initialName } });
-    const submitTo = (callback) => handleSubmit(({ name }) => callback(name));
+    const submitForm = handleSubmit(({ name }) => onSave(name));
 
     return (
         <>
@@ -40,35 +38,14 @@ function BuildNameForm({ initialName = '', onSave, onSaveAsNew }) {
                 control={control}
                 name='name'
                 label={t('talents.name.label')}
-                hint={t('talents.name.hint')}
+                hint={hint ?? t('talents.name.hint')}
                 errorValues={{ max: MAX_BUILD_NAME_LENGTH }}
                 autoFocus
                 selectTextOnFocus
                 returnKeyType='done'
-                onSubmitEditing={submitTo(onSave)}
+                onSubmitEditing={submitForm}
             />
-            <View style={styles.actions}>
-                {onSaveAsNew && (
-                    <Button
-                        variant='secondary'
-                        label={t('talents.save.asNew')}
-                        disabled={formState.isSubmitting}
-                        onPress={submitTo(onSaveAsNew)}
-                        style={styles.action}
-                    />
-                )}
-                <Button
-                    label={t('common.save')}
-                    disabled={formState.isSubmitting}
-                    onPress={submitTo(onSave)}
-                    style={styles.action}
-                />
-            </View>
+            <Button label={t('common.save')} disabled={formState.isSubmitting} onPress={submitForm} />
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    actions: { flexDirection: 'row', gap: spacing.sm },
-    action: { flex: 1 }
-});

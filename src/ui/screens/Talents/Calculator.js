@@ -21,8 +21,9 @@ import { useCalculator } from './useCalculator';
  * @param {import('@tanstack/react-query').UseQueryResult} props.query The trees. It must have data.
  * @param {import('stores/talentDraft').TalentDraft} props.draft
  * @param {import('domain/talents/build').TalentBuild} [props.savedBuild]
+ * @param {boolean} props.isTextMissing
  */
-export function Calculator({ query, draft, savedBuild }) {
+export function Calculator({ query, draft, savedBuild, isTextMissing }) {
     const { t } = useTranslation();
     const talents = query.data;
     const calculator = useCalculator(talents, draft);
@@ -40,6 +41,7 @@ export function Calculator({ query, draft, savedBuild }) {
                 onNodeLongPress={editor.longPressNode}
             >
                 <QueryBanner query={query} />
+                {isTextMissing && <Banner tone='info' message={t('talents.missingText.banner')} />}
                 {droppedCount > 0 && (
                     <Banner
                         message={t('talents.dropped.message', { count: droppedCount })}
@@ -74,8 +76,8 @@ export function Calculator({ query, draft, savedBuild }) {
                 visible={overlayName === 'save'}
                 title={t('talents.save.title')}
                 initialName={savedBuild?.name}
-                onSave={(name) => calculator.saveDraft(draft.buildId, name)}
-                onSaveAsNew={savedBuild && ((name) => calculator.saveDraft(null, name))}
+                hint={savedBuild && t('talents.save.hint', { name: savedBuild.name })}
+                onSave={(name) => calculator.saveDraft(name === savedBuild?.name ? savedBuild.id : null, name)}
                 onClose={closeOverlay}
             />
             <ConfirmDialog

@@ -1,7 +1,6 @@
 import { AltArrowDownIcon } from '@solar-icons/react-native/linear/alt-arrow-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSpecTalents } from 'api/talents';
 import { colors, spacing } from 'assets/theme';
 import { findHeroTree } from 'domain/talents/build';
 import { useBuildsStore } from 'stores/builds';
@@ -13,6 +12,7 @@ import { QueryPlaceholder } from 'ui/widgets/QueryView';
 import { SpecIcon } from 'ui/widgets/SpecIcon';
 import { Calculator } from './Calculator';
 import { CalculatorSkeleton } from './CalculatorSkeleton';
+import { useDraftTalents } from './useDraftTalents';
 
 /**
  * The open build: its header, and the calculator once the trees have loaded.
@@ -23,11 +23,11 @@ import { CalculatorSkeleton } from './CalculatorSkeleton';
  */
 export function DraftView({ draft, headerActions, onChangeSpec }) {
     const { t } = useTranslation();
-    const query = useSpecTalents(draft.specId);
+    const { query, isTextMissing } = useDraftTalents(draft.specId);
     const talents = query.data;
     const savedBuild = useBuildsStore((builds) => builds[draft.buildId]);
 
-    const title = talents ? t('talents.specName', talents) : t('talents.title');
+    const title = talents && !isTextMissing ? t('talents.specName', talents) : t('talents.title');
     const heroTreeName = talents && findHeroTree(talents, draft.heroTreeId)?.name;
     const subtitle = [heroTreeName, describeDraft(t, draft, savedBuild)].filter(Boolean).join(' · ');
 
@@ -55,7 +55,7 @@ export function DraftView({ draft, headerActions, onChangeSpec }) {
                 {headerActions}
             </View>
             {talents ? (
-                <Calculator query={query} draft={draft} savedBuild={savedBuild} />
+                <Calculator query={query} draft={draft} savedBuild={savedBuild} isTextMissing={isTextMissing} />
             ) : (
                 <ScreenScrollView>
                     <QueryPlaceholder query={query} skeleton={<CalculatorSkeleton />} errorArea='talents' />

@@ -6,9 +6,9 @@ const listBuilds = () => Object.values(useBuildsStore.getState());
 
 const renderSavedBuild = (build) => renderCalculator({ builds: [build], draft: { ...build, buildId: build.id } });
 
-async function saveAs(name, buttonName) {
+async function saveAs(name) {
     await press('Save');
-    await submitBuildName(name, buttonName);
+    await submitBuildName(name);
 }
 
 it('stores the fields of a new build', async () => {
@@ -31,7 +31,7 @@ it('refuses a name of spaces', async () => {
     expect(listBuilds()).toEqual([]);
 });
 
-it('replaces the open build', async () => {
+it('replaces the open build when the name is kept', async () => {
     await renderSavedBuild(createBuild());
     fireEvent.press(getNode('Warding'));
 
@@ -41,11 +41,11 @@ it('replaces the open build', async () => {
     expect(listBuilds().map((build) => build.nodes.length)).toEqual([2]);
 });
 
-it('keeps the open build when saving as new', async () => {
+it('keeps the open build when saving under another name', async () => {
     await renderSavedBuild(createBuild());
     fireEvent.press(getNode('Warding'));
 
-    await saveAs('Raid', 'Save as new');
+    await saveAs('Raid');
 
     await screen.findByText('Sunfury · Raid');
     expect(listBuilds().map((build) => build.nodes.length)).toEqual([1, 2]);
@@ -100,9 +100,9 @@ describe('a build from before a patch', () => {
     it('loses the missing node and the warning when it is saved', async () => {
         await renderSavedBuild(build);
 
-        await saveAs('Patched');
+        await saveAs('AoE');
 
-        await screen.findByText('Saved “Patched”.');
+        await screen.findByText('Saved “AoE”.');
         expect(listBuilds()[0].nodes).toEqual([{ nodeId: 102, rank: 1 }]);
         expect(screen.queryByText(warning)).toBeNull();
     });

@@ -3,7 +3,6 @@ import { CopyIcon } from '@solar-icons/react-native/linear/copy';
 import { ShareIcon } from '@solar-icons/react-native/linear/share';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSpecTalents } from 'api/talents';
 import { colors } from 'assets/theme';
 import { createBuildContent, reconcileBuild } from 'domain/talents/build';
 import { encodeLoadout } from 'domain/talents/loadoutCodec';
@@ -15,6 +14,7 @@ import { SectionTitle } from 'ui/components/SectionTitle';
 import { TextField } from 'ui/components/TextField';
 import { Text } from 'ui/primitives/Text';
 import { showCalculatorToast } from '../showCalculatorToast';
+import { useDraftTalents } from '../useDraftTalents';
 import { styles } from './styles';
 import { useImportForm } from './useImportForm';
 
@@ -73,7 +73,7 @@ function ImportSection({ onImport }) {
 function ExportSection({ draft, onDone }) {
     const { t } = useTranslation();
     const { clipboard } = useServices();
-    const talents = useSpecTalents(draft.specId).data;
+    const talents = useDraftTalents(draft.specId).query.data;
     if (!talents) {
         return null;
     }
