@@ -29,8 +29,11 @@ export function useCompleteSignIn() {
         async mutationFn({ code, verifier }) {
             const { data: session } = await api.post('/auth/exchange', { code, region, verifier });
             const previousSession = useSessionStore.getState().session;
-            if (previousSession && previousSession.accountId !== session.accountId) {
-                await endLocalSession();
+            if (previousSession) {
+                await queueRevocation(secureStorage, previousSession);
+                if (previousSession.accountId !== session.accountId) {
+                    await endLocalSession();
+                }
             }
             await saveSession(secureStorage, session);
             useSettingsStore.save({ region, isGuest: false });
@@ -44,8 +47,7 @@ export function useSignOut() {
     const endLocalSession = useEndLocalSession();
     return useMutation({
         async mutationFn() {
-            const { accessToken } = useSessionStore.getState().session;
-            await confirmWrite(secureStorage.setItem(PENDING_REVOCATION_KEY, accessToken));
+            await queueRevocation(secureStorage, useSessionStore.getState().session);
             await endLocalSession();
         }
     });
@@ -104,6 +106,10 @@ export function useRefetchOnSessionChange() {
             }),
         [queryClient]
     );
+}
+
+function queueRevocation(secureStorage, { accessToken }) {
+    return confirmWrite(secureStorage.setItem(PENDING_REVOCATION_KEY, accessToken));
 }
 
 function useEndLocalSession() {

@@ -69,7 +69,9 @@ export function useUnavailableCharacterCleanup() {
     const { data: unavailableIds } = useApiQuery({ ...ROSTER_QUERY, select: listUnavailableIds });
 
     useEffect(() => {
-        unavailableIds?.map(getCharacterPath).forEach((path) => [path, `${path}/loadout`].forEach(removePathQueries));
+        if (unavailableIds?.length > 0) {
+            removePathQueries(unavailableIds.map(getCharacterPath).flatMap((path) => [path, `${path}/loadout`]));
+        }
     }, [removePathQueries, unavailableIds]);
 }
 
@@ -86,6 +88,10 @@ function useRosterRequest(path, getRoster) {
             const { data } = await api.post(path, undefined, { params });
             cache.replace(CHARACTERS_PATH, getRoster(data), params);
             return data;
+        },
+        // During an outage this read fails too, which shows the banner with Retry.
+        onError() {
+            cache.invalidate(CHARACTERS_PATH);
         }
     });
 }
@@ -120,6 +126,8 @@ export function useSetCharacterPreference({ onError }) {
         onSuccess: (_response, preference) => setCachedValue(preference),
         onError(error, preference) {
             setCachedValue({ ...preference, value: !preference.value });
+            // Changing the cached roster marked it as current and cleared its error.
+            cache.invalidate(CHARACTERS_PATH);
             onError(error);
         }
     });

@@ -24,7 +24,7 @@ import { useDataLocale, useRegion } from 'stores/settings';
 export function useApiQueryOptions() {
     const api = useApi();
     const { persistQuery } = useQueryCache();
-    const accountId = useSessionStore((state) => state.session?.accountId);
+    const accountId = useAccountId();
     const region = useRegion();
     const locale = useDataLocale();
 
@@ -56,25 +56,34 @@ export function useApiQuery(query) {
     return useQuery(useApiQueryOptions()(query));
 }
 
-/** Returns functions that change the cached responses of a path. */
+/**
+ * Returns functions that change the cached responses of a path. They stay bound to the account of the render that
+ * returned them, so a response that arrives after a change of account cannot reach the next account's cache.
+ */
 export function useApiCache() {
     const queryClient = useQueryClient();
+    const accountId = useAccountId();
     const region = useRegion();
 
-    return useMemo(
-        () => ({
+    return useMemo(() => {
+        const isOwnQuery = ({ queryKey: [key] }) => key.scope === 'public' || key.accountId === accountId;
+        const setData = (path, params, updater) =>
+            queryClient.setQueriesData({ queryKey: [{ path, params }], predicate: isOwnQuery }, updater);
+
+        return {
             /** Refetches `path`, in every region and locale. */
             invalidate: (path) => queryClient.invalidateQueries({ queryKey: [{ path }] }),
 
             /** Sets the response of the queries of `path` that match `params`, also of those that failed to load. */
-            replace: (path, data, params) => queryClient.setQueriesData({ queryKey: [{ path, params }] }, data),
+            replace: (path, data, params) => setData(path, params, data),
 
             /** Applies `updateData` to the loaded responses of `path` that match `params`, by default this region. */
-            update(path, updateData, params = { region }) {
-                const filters = { queryKey: [{ path, params }] };
-                queryClient.setQueriesData(filters, (data) => (data === undefined ? data : updateData(data)));
-            }
-        }),
-        [queryClient, region]
-    );
+            update: (path, updateData, params = { region }) =>
+                setData(path, params, (data) => (data === undefined ? data : updateData(data)))
+        };
+    }, [accountId, queryClient, region]);
+}
+
+function useAccountId() {
+    return useSessionStore((state) => state.session?.accountId);
 }

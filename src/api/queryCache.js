@@ -17,8 +17,12 @@ export const ACCOUNT_QUERIES = { queryKey: [{ scope: 'account' }] };
  * @param {{getItem: Function, setItem: Function, removeItem: Function, getAllKeys: Function}} storage
  */
 export function createQueryCache(storage) {
+    async function listKeys() {
+        return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    }
+
     async function listEntries() {
-        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+        const keys = await listKeys();
         // An unreadable entry is listed as empty, which makes the persister remove it.
         return Promise.all(keys.map(async (key) => [key, await storage.getItem(key).catch(() => '')]));
     }
@@ -50,20 +54,28 @@ export function createQueryCache(storage) {
         return persister.removeQueries(filters);
     }
 
+    /** A storage key contains its query's key as JSON, so this reads no value, unlike the persister's removal. */
+    async function removePathQueries(paths) {
+        paths.forEach((path) => queryClient.removeQueries({ queryKey: [{ path }] }));
+        const containsPath = (key) => paths.some((path) => key.includes(JSON.stringify(path)));
+        const keys = (await listKeys()).filter(containsPath);
+        await Promise.all(keys.map((key) => storage.removeItem(key)));
+    }
+
     return {
         queryClient,
         persistQuery: persister.persisterFn,
         restorePathQueries: (path) =>
             persister.restoreQueries(queryClient, { queryKey: [{ path }] }).catch(ignoreCacheFailure),
         removeExpiredQueries: () => persister.persisterGc().catch(ignoreCacheFailure),
-        removePathQueries: (path) => removeQueries({ queryKey: [{ path }] }).catch(ignoreCacheFailure),
+        removePathQueries: (paths) => removePathQueries(paths).catch(ignoreCacheFailure),
         removeAccountQueries: () => removeQueries(ACCOUNT_QUERIES),
         removeAllQueries: () => removeQueries().catch(ignoreCacheFailure)
     };
 }
 
 /** The server has the same data, so a failure costs only a later request. */
-function ignoreCacheFailure() {}
+export function ignoreCacheFailure() {}
 
 export const QueryCacheContext = createContext(null);
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createRetailDetail, renderCharacter } from 'dev/testing/characterDetailFixtures';
 import { createProblem, renderApp, TEST_SESSION } from 'dev/testing/renderApp';
-import { createCharacter, createRoster, createVaultStatus } from 'dev/testing/rosterFixtures';
+import { createAlts, createCharacter, createRoster, createVaultStatus } from 'dev/testing/rosterFixtures';
 import { DAY_MS, MINUTE_MS } from 'domain/time';
 import { useSettingsStore } from 'stores/settings';
 
@@ -42,6 +43,16 @@ test('shows cached characters and their age while offline', async () => {
 
     expect(await screen.findByText('Offline – updated 09:40')).toBeOnTheScreen();
     expect(screen.getByText('Emberlyn')).toBeOnTheScreen();
+});
+
+test('disables Hide on an unavailable row while offline', async () => {
+    const roster = createRoster([createCharacter('Emberlyn', { status: 'unavailable' })]);
+    const { services } = await renderApp({ session: true, routes: { 'GET /characters': roster } });
+    await screen.findByText('Emberlyn');
+
+    act(() => services.network.setOnline(false));
+
+    expect(screen.getByRole('button', { name: 'Hide Emberlyn' })).toBeDisabled();
 });
 
 test('refreshes when the connection returns', async () => {
@@ -126,18 +137,54 @@ test('deletes responses that are older than 30 days, also those that no screen r
 });
 
 test("deletes a character's cached details once it is unavailable", async () => {
-    const services = await cacheRoster();
-    const queryKey = [{ scope: 'account', accountId: '1', path: '/characters/eu-draenor-emberlyn' }];
-    const state = { data: { gear: 'Crown of Embers' }, dataUpdatedAt: Date.now() };
-    await services.storage.setItem(
-        'query-details',
-        JSON.stringify({ buster: '1', queryHash: 'details', queryKey, state })
-    );
+    const { services } = await renderCharacter({ detail: createRetailDetail() });
+    await waitFor(() => expect(getStoredText(services)).toContain('Ember Crown'));
+    screen.unmount();
     const roster = createRoster([createCharacter('Emberlyn', { status: 'unavailable' })]);
 
     await reopenApp(services, 10 * MINUTE_MS, { 'GET /characters': roster });
 
-    await waitFor(() => expect(getStoredText(services)).not.toContain('Crown of Embers'));
+    await waitFor(() => expect(getStoredText(services)).not.toContain('Ember Crown'));
+});
+
+test('reads the stored roster once, however many characters are unavailable', async () => {
+    const services = await cacheRoster();
+    const getItem = jest.spyOn(services.storage, 'getItem');
+    const roster = createRoster(createAlts(5, { status: 'unavailable' }));
+
+    await reopenApp(services, 10 * MINUTE_MS, { 'GET /characters': roster });
+    await screen.findByText('Alt1');
+
+    expect(getItem.mock.calls.filter(([key]) => key.includes('"/characters"'))).toHaveLength(1);
+});
+
+test('deletes the characters that an interrupted sign-out left on the device', async () => {
+    const services = await cacheRoster();
+    await services.secureStorage.removeItem('session');
+
+    await reopenApp(services, 0);
+
+    await waitFor(() => expect(getStoredText(services)).not.toContain('Emberlyn'));
+});
+
+test('loads the roster from the server when the device cannot read its copy', async () => {
+    const services = await cacheRoster();
+    const { getItem } = services.storage;
+    services.storage.getItem = (key) =>
+        key.includes('"/characters"') ? Promise.reject(new Error('The entry is too large')) : getItem(key);
+
+    await reopenApp(services, 0, { 'GET /characters': createRoster([createCharacter('Thornhide')]) });
+
+    expect(await screen.findByText('Thornhide')).toBeOnTheScreen();
+});
+
+test('shows the roster when the device is full', async () => {
+    const services = await cacheRoster();
+    services.storage.setFaults({ write: true });
+
+    await reopenApp(services, 10 * MINUTE_MS, { 'GET /characters': createRoster([createCharacter('Thornhide')]) });
+
+    expect(await screen.findByText('Thornhide')).toBeOnTheScreen();
 });
 
 test('tells the player about a damaged stored entry', async () => {

@@ -10,8 +10,13 @@ import { useErrorMessage } from 'ui/hooks/useErrorMessage';
 export function useRosterRefresh() {
     const getErrorMessage = useErrorMessage();
     const { mutate, isPending } = useRefreshCharacters();
-    return {
-        refresh: () => mutate(undefined, { onError: (error) => showToast(getErrorMessage(error)) }),
-        isRefreshing: isPending
-    };
+
+    function showError(error) {
+        // An expired session has its own dialog and banner.
+        if (error.kind !== 'expired') {
+            showToast(getErrorMessage(error));
+        }
+    }
+
+    return { refresh: () => mutate(undefined, { onError: showError }), isRefreshing: isPending };
 }

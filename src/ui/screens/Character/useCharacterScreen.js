@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCharacterDetail } from 'api/characterDetail';
-import { useRefreshCharacters } from 'api/characters';
+import { useRosterRefresh } from 'ui/hooks/useRosterRefresh';
 
 const TABS_BY_LINE = {
     retail: ['overview', 'mythicPlus', 'raids', 'vault', 'gear'],
@@ -17,7 +17,7 @@ const TABS_BY_LINE = {
 export function useCharacterScreen(character, initialTab) {
     const navigation = useNavigation();
     const query = useCharacterDetail(character);
-    const rosterRefresh = useRefreshCharacters();
+    const rosterRefresh = useRosterRefresh();
     const tabs = TABS_BY_LINE[character.line];
     const [tab, selectTab] = useState(tabs.includes(initialTab) ? initialTab : tabs[0]);
     const [isRefreshing, setIsRefreshing] = useState(false);
@@ -32,7 +32,7 @@ export function useCharacterScreen(character, initialTab) {
     async function refresh() {
         setIsRefreshing(true);
         // The roster refresh finds a new logout, after which useCharacterDetail queries again.
-        rosterRefresh.mutate();
+        rosterRefresh.refresh();
         await query.refetch();
         setIsRefreshing(false);
     }

@@ -5,6 +5,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, qualityColors, spacing } from 'assets/theme';
 import { getWaitingSlotCount, SLOTS_PER_VAULT } from 'domain/vault';
+import { useIsOnline } from 'stores/network';
 import { Button } from 'ui/components/Button';
 import { CardRow } from 'ui/components/CardRow';
 import { SkeletonRow } from 'ui/components/SkeletonRows';
@@ -39,6 +40,7 @@ export function LoadingCharacterRow(rowProps) {
 
 function UnavailableRow({ character, onOpen, onHide, isFirst, isLast }) {
     const { t } = useTranslation();
+    const isOnline = useIsOnline();
     return (
         <CardRow
             isFirst={isFirst}
@@ -50,6 +52,7 @@ function UnavailableRow({ character, onOpen, onHide, isFirst, isLast }) {
                     variant='text'
                     label={t('home.actions.hide')}
                     accessibilityLabel={t('home.actions.hideNamed', { name: character.name })}
+                    disabled={!isOnline}
                     onPress={() => onHide(character)}
                 />
             }

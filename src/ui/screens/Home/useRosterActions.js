@@ -1,10 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscoverCharacters, useRefreshCharacters, useSetCharacterPreference } from 'api/characters';
+import { useDiscoverCharacters, useSetCharacterPreference } from 'api/characters';
 import { useApiCache } from 'api/queries';
 import { openSignIn, useSession } from 'stores/session';
 import { showToast } from 'stores/toast';
 import { useErrorMessage } from 'ui/hooks/useErrorMessage';
+import { useRosterRefresh } from 'ui/hooks/useRosterRefresh';
 
 /** Returns what the player can do to the roster. A failure shows a toast. */
 export function useRosterActions() {
@@ -23,14 +24,14 @@ export function useRosterActions() {
         showToast(getErrorMessage(error, 'home'), needsSignIn ? signInAction : undefined);
     }
 
-    const refreshMutation = useRefreshCharacters();
+    const rosterRefresh = useRosterRefresh();
     const discoverMutation = useDiscoverCharacters();
     const { mutate: setPreference } = useSetCharacterPreference({ onError: showError });
 
     function refresh() {
         ['/week', '/affixes'].forEach(cache.invalidate);
         if (session) {
-            refreshMutation.mutate(undefined, { onError: showError });
+            rosterRefresh.refresh();
         }
     }
 
@@ -56,7 +57,7 @@ export function useRosterActions() {
 
     return {
         refresh,
-        isRefreshing: refreshMutation.isPending,
+        isRefreshing: rosterRefresh.isRefreshing,
         discover,
         isDiscovering: discoverMutation.isPending,
         togglePinned: ({ id, pinned }) => setPreference({ characterId: id, name: 'pinned', value: !pinned }),
