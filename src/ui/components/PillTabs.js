@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, durations, gradients, radii, sizes, spacing } from 'assets/theme';
 import { Gradient } from 'ui/primitives/Gradient';
@@ -7,7 +7,6 @@ import { Text } from 'ui/primitives/Text';
 import { Touchable } from 'ui/primitives/Touchable';
 
 const PILL_INSET = 3;
-const SCROLL_MARGIN = 100;
 
 /**
  * A row of pills with a gradient that slides to the selected one.
@@ -16,18 +15,20 @@ const SCROLL_MARGIN = 100;
  * @param {{value: string, label: string}[]} props.options
  * @param {string} props.value
  * @param {(value: string) => void} props.onChange
- * @param {boolean} [props.scrollable] Scrolls sideways and adds the screen margins itself.
+ * @param {boolean} [props.scrollable] Spans the window, centres the selected pill and adds the screen margins itself.
  */
 export function PillTabs({ options, value, onChange, scrollable = false, style }) {
     const [layouts, setLayouts] = useState({});
     const scrollViewRef = useRef(null);
+    const windowWidth = useWindowDimensions().width;
     const selectedLayout = layouts[value];
 
     useEffect(() => {
         if (selectedLayout) {
-            scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedLayout.x - SCROLL_MARGIN) });
+            const pillCenter = spacing.screen + selectedLayout.x + selectedLayout.width / 2;
+            scrollViewRef.current?.scrollTo({ x: Math.max(0, pillCenter - windowWidth / 2) });
         }
-    }, [selectedLayout]);
+    }, [selectedLayout, windowWidth]);
 
     const pills = (
         <View role='tablist' style={[styles.row, scrollable ? styles.scrollableRow : style]}>
@@ -100,7 +101,7 @@ function Indicator({ x, width }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: 5 },
+    row: { flexDirection: 'row', gap: spacing.xs },
     scrollableRow: { flexGrow: 1 },
     scrollContent: { flexGrow: 1, paddingHorizontal: spacing.screen },
     target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: PILL_INSET },
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: 9,
+        paddingHorizontal: spacing.sm,
         borderRadius: radii.pill,
         borderWidth: 1,
         borderColor: colors.borderStrong

@@ -14,9 +14,11 @@ import { Text } from 'ui/primitives/Text';
  * @param {string} [props.description]
  * @param {string} [props.value]
  * @param {string} [props.color] Colours the icon and the title.
+ * @param {boolean} [props.isAction] Omits the arrow, for a row that acts instead of opening something.
  * @param {boolean} [props.loading] Shows a spinner and ignores presses.
  */
-export function SettingRow({ icon, title, description, value, color, loading, disabled, ...rowProps }) {
+export function SettingRow({ icon, title, description, value, color, isAction, loading, disabled, ...rowProps }) {
+    const showsArrow = Boolean(rowProps.onPress) && !isAction && !loading;
     return (
         <CardRow
             label={[title, value, description].filter(Boolean).join(', ')}
@@ -40,7 +42,7 @@ export function SettingRow({ icon, title, description, value, color, loading, di
                 </Text>
             )}
             {loading && <ActivityIndicator color={colors.accent} />}
-            {rowProps.onPress && !loading && <Icon icon={AltArrowRightIcon} size={18} color={colors.textSecondary} />}
+            {showsArrow && <Icon icon={AltArrowRightIcon} size={18} color={colors.textSecondary} />}
         </CardRow>
     );
 }

@@ -21,6 +21,7 @@ export function CharacterActionsSheet({ character, actions, onClose }) {
             <View>
                 <SettingRow
                     isFirst
+                    isAction
                     icon={PinIcon}
                     title={t(character.pinned ? 'home.actions.unpin' : 'home.actions.pin')}
                     disabled={!isOnline}
@@ -28,6 +29,7 @@ export function CharacterActionsSheet({ character, actions, onClose }) {
                 />
                 <SettingRow
                     isLast
+                    isAction
                     icon={EyeClosedIcon}
                     title={t('home.actions.hide')}
                     description={t('home.actions.hideDescription')}

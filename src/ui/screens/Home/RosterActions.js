@@ -23,6 +23,7 @@ export function RosterActions({ roster, actions, onManage }) {
                 onPress={onManage}
             />
             <SettingRow
+                isAction
                 icon={UserPlusRoundedIcon}
                 title={t('home.discover.action')}
                 disabled={!isOnline}
@@ -31,6 +32,7 @@ export function RosterActions({ roster, actions, onManage }) {
             />
             <SettingRow
                 isLast
+                isAction
                 icon={RefreshIcon}
                 title={t('common.refresh')}
                 disabled={!isOnline}

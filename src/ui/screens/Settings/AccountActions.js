@@ -38,12 +38,14 @@ export function AccountActions() {
             <View>
                 <SettingRow
                     isFirst
+                    isAction
                     icon={Logout2Icon}
                     title={t('settings.signOut.action')}
                     onPress={() => setDialogName('signOut')}
                 />
                 <SettingRow
                     isLast
+                    isAction
                     icon={TrashBinTrashIcon}
                     color={colors.negative}
                     title={t('settings.deleteAccount.action')}
