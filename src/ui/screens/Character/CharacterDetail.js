@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from 'stores/network';
 import { EmptyState } from 'ui/components/EmptyState';
 import { PillTabs } from 'ui/components/PillTabs';
 import { Screen } from 'ui/components/Screen';
@@ -17,18 +18,19 @@ import { useCharacterScreen } from 'ui/screens/Character/useCharacterScreen';
 import { VaultTab } from 'ui/screens/Character/vault/VaultTab';
 import { QueryBanner } from 'ui/widgets/QueryBanner';
 
-/** The tabs that read the detail query. VaultTab reads the roster row and scrolls by itself. */
-const DETAIL_TABS = {
+/** The tabs that render inside the screen's scroll view. */
+const CONTENT_TABS = {
     overview: OverviewTab,
     mythicPlus: MythicPlusTab,
-    raids: RaidsTab,
     gear: GearTab,
     stats: StatsTab,
     talents: TalentsTab,
     professions: ProfessionsTab,
-    honor: HonorTab,
-    reputation: ReputationTab
+    honor: HonorTab
 };
+
+/** The tabs that are virtualized lists and scroll by themselves. */
+const LIST_TABS = { raids: RaidsTab, reputation: ReputationTab };
 
 /**
  * The header and the selected tab of a character, or the reason why it has no profile.
@@ -37,41 +39,57 @@ const DETAIL_TABS = {
  */
 export function CharacterDetail({ character, initialTab }) {
     const { t } = useTranslation();
-    const { query, status, hasProfile, tabs, tab, selectTab, isRefreshing, refresh, goBack, loadTalents } =
-        useCharacterScreen(character, initialTab);
-    const DetailTab = DETAIL_TABS[tab];
+    const model = useCharacterScreen(character, initialTab);
 
     return (
         <Screen edges={['bottom']}>
-            <CharacterHeader character={character} onBack={goBack} onLoadTalents={loadTalents}>
-                {hasProfile && (
+            <CharacterHeader character={character} onBack={model.goBack} onLoadTalents={model.loadTalents}>
+                {model.hasProfile && (
                     <PillTabs
                         scrollable
-                        options={tabs.map((value) => ({ value, label: t(`character.tabs.${value}`) }))}
-                        value={tab}
-                        onChange={selectTab}
+                        options={model.tabs.map((value) => ({ value, label: t(`character.tabs.${value}`) }))}
+                        value={model.tab}
+                        onChange={model.selectTab}
                     />
                 )}
             </CharacterHeader>
-            {hasProfile && tab === 'vault' ? (
-                <VaultTab character={character} />
-            ) : (
-                <ScreenScrollView key={tab} onRefresh={refresh} isRefreshing={isRefreshing}>
-                    <QueryBanner query={query} />
-                    {hasProfile ? (
-                        <DetailTab character={character} query={query} onSelectTab={selectTab} />
-                    ) : (
-                        <EmptyState
-                            glyph='hooded-figure'
-                            title={t(`character.status.${status}.title`)}
-                            message={t(`character.status.${status}.message`)}
-                            actionLabel={t('character.status.checkAgain')}
-                            onAction={refresh}
-                            actionProps={{ loading: isRefreshing }}
-                        />
-                    )}
-                </ScreenScrollView>
-            )}
+            {model.hasProfile ? <SelectedTab character={character} model={model} /> : <MissingProfile model={model} />}
         </Screen>
+    );
+}
+
+function SelectedTab({ character, model: { query, tab, selectTab, refresh, isRefreshing } }) {
+    if (tab === 'vault') {
+        return <VaultTab character={character} />;
+    }
+    const ListTab = LIST_TABS[tab];
+    if (ListTab) {
+        return <ListTab query={query} onRefresh={refresh} isRefreshing={isRefreshing} />;
+    }
+    const ContentTab = CONTENT_TABS[tab];
+    return (
+        <ScreenScrollView key={tab} onRefresh={refresh} isRefreshing={isRefreshing}>
+            <QueryBanner query={query} />
+            <ContentTab character={character} query={query} onSelectTab={selectTab} />
+        </ScreenScrollView>
+    );
+}
+
+function MissingProfile({ model: { query, status, refresh, isRefreshing } }) {
+    const { t } = useTranslation();
+    const isOnline = useIsOnline();
+
+    return (
+        <ScreenScrollView onRefresh={refresh} isRefreshing={isRefreshing}>
+            <QueryBanner query={query} />
+            <EmptyState
+                glyph='hooded-figure'
+                title={t(`character.status.${status}.title`)}
+                message={t(`character.status.${status}.message`)}
+                actionLabel={t('character.status.checkAgain')}
+                onAction={refresh}
+                actionProps={{ loading: isRefreshing, disabled: !isOnline }}
+            />
+        </ScreenScrollView>
     );
 }

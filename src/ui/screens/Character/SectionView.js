@@ -5,6 +5,8 @@ import { EmptyState } from 'ui/components/EmptyState';
 import { useFormat } from 'ui/hooks/useFormat';
 import { QueryPlaceholder } from 'ui/widgets/QueryView';
 
+const isEmptyList = (list) => list.length === 0;
+
 /**
  * Renders one section of the detail query in each of its states, as siblings in the parent's layout.
  *
@@ -14,9 +16,10 @@ import { QueryPlaceholder } from 'ui/widgets/QueryView';
  * @param {string} props.glyph Illustrates the missing and empty states.
  * @param {import('react').ReactNode} [props.skeleton]
  * @param {(data: any) => boolean} [props.isEmpty] The default is true for an empty list.
- * @param {(data: any) => import('react').ReactNode} props.children
+ * @param {object} [props.bannerStyle]
+ * @param {(data: any) => import('react').ReactNode} [props.children]
  */
-export function SectionView({ query, name, glyph, skeleton, isEmpty = (data) => data.length === 0, children }) {
+export function SectionView({ query, name, glyph, skeleton, isEmpty = isEmptyList, bannerStyle, children }) {
     const { t } = useTranslation();
     const { formatRecentTime } = useFormat();
     const isOnline = useIsOnline();
@@ -49,6 +52,7 @@ export function SectionView({ query, name, glyph, skeleton, isEmpty = (data) => 
                     })}
                     actionLabel={t('common.retry')}
                     onAction={retry}
+                    style={bannerStyle}
                 />
             )}
             {isEmpty(section.data) ? (
@@ -58,7 +62,7 @@ export function SectionView({ query, name, glyph, skeleton, isEmpty = (data) => 
                     message={t(`character.sections.${name}.emptyMessage`)}
                 />
             ) : (
-                children(section.data)
+                children?.(section.data)
             )}
         </>
     );

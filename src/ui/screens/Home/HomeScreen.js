@@ -21,6 +21,9 @@ import { RosterActions } from './RosterActions';
 import { RosterPlaceholder } from './RosterPlaceholder';
 import { useHomeScreen } from './useHomeScreen';
 
+/** A title and the rows that fit below the summary on the tallest phone. */
+const INITIAL_ITEM_COUNT = 7;
+
 /** The account's week: the reset, the affixes and every character with its vault. */
 export function HomeScreen() {
     const { t } = useTranslation();
@@ -76,6 +79,7 @@ export function HomeScreen() {
                 ref={listRef}
                 data={home.items}
                 renderItem={renderItem}
+                initialNumToRender={INITIAL_ITEM_COUNT}
                 keyboardDismissMode='on-drag'
                 keyboardShouldPersistTaps='handled'
                 contentContainerStyle={screenContentStyle}

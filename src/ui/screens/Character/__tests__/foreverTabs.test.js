@@ -101,6 +101,21 @@ describe('Reputation', () => {
         expect(await screen.findByLabelText('Argent Dawn, Revered, 14,250 of 21,000')).toBeOnTheScreen();
     });
 
+    it('renders only the first rows of a long list', async () => {
+        const factions = Array.from({ length: 60 }, (_, id) => ({ ...dawn, factionId: id, faction: `Faction ${id}` }));
+
+        await renderForeverCharacter('reputation', { reputations: createSection(factions) });
+
+        expect(await screen.findByText('Faction 0')).toBeOnTheScreen();
+        expect(screen.queryByText('Faction 59')).toBeNull();
+    });
+
+    it('is empty without a faction', async () => {
+        await renderForeverCharacter('reputation', { reputations: createSection([]) });
+
+        expect(await screen.findByText('No reputations yet')).toBeOnTheScreen();
+    });
+
     it('shows a max of 0 as complete', async () => {
         const exalted = { ...dawn, standing: 'Exalted', tier: 7, value: 0, max: 0 };
 

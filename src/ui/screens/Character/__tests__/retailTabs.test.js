@@ -137,6 +137,15 @@ describe('Raids', () => {
         expect(screen.getByLabelText('Oracle, Heroic: Killed earlier, Mythic: Not killed')).toBeOnTheScreen();
     });
 
+    it('renders only the first raids of a long list', async () => {
+        const raids = Array.from({ length: 60 }, (_, id) => ({ ...raid, raidId: id, name: `Raid ${id}` }));
+
+        await renderCharacter({ tab: 'raids', detail: createRetailDetail({ raids: createSection(raids) }) });
+
+        expect(await screen.findByText('Raid 0')).toBeOnTheScreen();
+        expect(screen.queryByText('Raid 59')).toBeNull();
+    });
+
     it('counts the bosses of an earlier raid that it cannot name', async () => {
         await renderRaids({ isCurrentSeason: false });
 

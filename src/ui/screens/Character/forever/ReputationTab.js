@@ -6,9 +6,8 @@ import { CardRow } from 'ui/components/CardRow';
 import { ProgressBar } from 'ui/components/ProgressBar';
 import { useFormat } from 'ui/hooks/useFormat';
 import { Text } from 'ui/primitives/Text';
-import { RowGroup } from 'ui/screens/Character/RowGroup';
 import { rowStyles } from 'ui/screens/Character/rowStyles';
-import { SectionView } from 'ui/screens/Character/SectionView';
+import { SectionListView } from 'ui/screens/Character/SectionListView';
 
 /** Indexed by tier, from Hated to Exalted. */
 const TIER_COLORS = [
@@ -22,22 +21,17 @@ const TIER_COLORS = [
     colors.accent
 ];
 
-/**
- * A Forever character's standing with each faction, highest first.
- *
- * @param {{query: import('@tanstack/react-query').UseQueryResult}} props
- */
-export function ReputationTab({ query }) {
+/** A Forever character's standing with each faction, highest first. It passes its props to SectionListView. */
+export function ReputationTab(listProps) {
     return (
-        <SectionView query={query} name='reputations' glyph='shaking-hands'>
-            {(reputations) => (
-                <RowGroup
-                    items={reputations}
-                    getKey={(reputation) => reputation.factionId}
-                    renderRow={(reputation, position) => <ReputationRow reputation={reputation} {...position} />}
-                />
-            )}
-        </SectionView>
+        <SectionListView
+            name='reputations'
+            glyph='shaking-hands'
+            listGroups={(reputations) => [{ key: 'reputations', data: reputations }]}
+            getKey={(reputation) => reputation.factionId}
+            renderRow={(reputation, position) => <ReputationRow reputation={reputation} {...position} />}
+            {...listProps}
+        />
     );
 }
 

@@ -3,7 +3,6 @@ import { AltArrowUpIcon } from '@solar-icons/react-native/linear/alt-arrow-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useWeek } from 'api/gamedata';
 import { colors, spacing } from 'assets/theme';
 import { countWeekKills, findBestProgress } from 'domain/raids';
 import { CardRow } from 'ui/components/CardRow';
@@ -22,11 +21,10 @@ const RAID_GLYPHS = ['dragon-head', 'crowned-skull', 'octopus', 'castle', 'death
  * A raid that expands to its bosses. One of this season shows every difficulty even while collapsed.
  * It also accepts the position props of CardRow.
  *
- * @param {{raid: import('api/schema').components['schemas']['Raid']}} props
+ * @param {{raid: import('api/schema').components['schemas']['Raid'], weekStart: number}} props
  */
-export function RaidCard({ raid, ...position }) {
+export function RaidCard({ raid, weekStart, ...position }) {
     const { t } = useTranslation();
-    const { weekStart } = useWeek();
     const [isExpanded, setIsExpanded] = useState(false);
     const bestProgress = findBestProgress(raid);
     const weekKillCount = countWeekKills([raid], weekStart);

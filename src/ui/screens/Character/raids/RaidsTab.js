@@ -1,42 +1,39 @@
 import { useTranslation } from 'react-i18next';
+import { useWeek } from 'api/gamedata';
 import { groupEarlierRaids } from 'domain/raids';
-import { SectionTitle } from 'ui/components/SectionTitle';
 import { RaidCard } from 'ui/screens/Character/raids/RaidCard';
-import { RowGroup } from 'ui/screens/Character/RowGroup';
-import { SectionView } from 'ui/screens/Character/SectionView';
+import { SectionListView } from 'ui/screens/Character/SectionListView';
 
-/**
- * This season's raids, then the earlier raids with a kill, by expansion.
- *
- * @param {{query: import('@tanstack/react-query').UseQueryResult}} props
- */
-export function RaidsTab({ query }) {
+/** This season's raids, then the earlier raids with a kill, by expansion. It passes its props to SectionListView. */
+export function RaidsTab(listProps) {
+    const { t } = useTranslation();
+    const { weekStart } = useWeek();
+
     return (
-        <SectionView query={query} name='raids' glyph='dragon-head'>
-            {(raids) => <RaidList raids={raids} />}
-        </SectionView>
+        <SectionListView
+            name='raids'
+            glyph='dragon-head'
+            listGroups={(raids) => listRaidGroups(raids, t)}
+            getKey={(raid) => raid.raidId}
+            renderRow={(raid, position) => <RaidCard raid={raid} weekStart={weekStart} {...position} />}
+            {...listProps}
+        />
     );
 }
 
-function RaidList({ raids }) {
-    const { t } = useTranslation();
-    const seasonRaids = raids.filter((raid) => raid.isCurrentSeason);
-
-    return (
-        <>
-            {seasonRaids.length > 0 && <SectionTitle title={t('character.raids.thisSeason')} />}
-            {seasonRaids.map((raid) => (
-                <RaidCard key={raid.raidId} raid={raid} isFirst isLast />
-            ))}
-            {groupEarlierRaids(raids).map((group) => (
-                <RowGroup
-                    key={group.expansionName}
-                    title={group.expansionName || t('character.raids.earlier')}
-                    items={group.raids}
-                    getKey={(raid) => raid.raidId}
-                    renderRow={(raid, position) => <RaidCard raid={raid} {...position} />}
-                />
-            ))}
-        </>
-    );
+/** Each raid of this season has its own card. Earlier raids share their expansion's card. */
+function listRaidGroups(raids, t) {
+    const seasonGroups = raids
+        .filter((raid) => raid.isCurrentSeason)
+        .map((raid, index) => ({
+            key: `raid-${raid.raidId}`,
+            title: index === 0 ? t('character.raids.thisSeason') : undefined,
+            data: [raid]
+        }));
+    const earlierGroups = groupEarlierRaids(raids).map((group) => ({
+        key: `expansion-${group.expansionName}`,
+        title: group.expansionName || t('character.raids.earlier'),
+        data: group.raids
+    }));
+    return [...seasonGroups, ...earlierGroups];
 }
