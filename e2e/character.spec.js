@@ -62,3 +62,16 @@ test("a Forever character's talent shows its text on a tap", async ({ page, app 
 
     await expect(page.getByRole('dialog')).toContainText('Your critical strikes can trigger');
 });
+
+test.describe('on a 360 dp phone', () => {
+    test.use({ viewport: { width: 360, height: 780 } });
+
+    test('the five tabs fit between the screen margins', async ({ page, app }) => {
+        await app.signIn('Spec account');
+
+        await openCharacter(page, 'Emberlyn', 'Gear');
+
+        const tabList = page.getByRole('tablist').filter({ hasText: 'Overview' });
+        expect(await tabList.boundingBox()).toMatchObject({ x: 20, width: 320 });
+    });
+});

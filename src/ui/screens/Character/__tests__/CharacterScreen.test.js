@@ -14,6 +14,9 @@ import { createCharacter, createRoster, createVaultStatus } from 'dev/testing/ro
 
 const neverAnswer = () => new Promise(() => {});
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('header', () => {
     it('shows the roster row before the detail arrives', async () => {
         await renderCharacter({ detail: neverAnswer });

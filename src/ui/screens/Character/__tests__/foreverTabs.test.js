@@ -2,6 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createGearItem, createSection, renderForeverCharacter } from 'dev/testing/characterDetailFixtures';
 import { createNode, createTree } from 'dev/testing/talentFixtures';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('opens on Gear, with the ranged and ammo slots', async () => {
     const gear = createSection([createGearItem('RANGED', 'Longbow', { itemLevel: null })]);
 

@@ -7,6 +7,9 @@ import {
     renderCharacter
 } from 'dev/testing/characterDetailFixtures';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('Gear', () => {
     const renderGear = (items, sections) =>
         renderCharacter({ tab: 'gear', detail: createRetailDetail({ gear: createSection(items), ...sections }) });

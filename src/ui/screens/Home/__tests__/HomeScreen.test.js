@@ -19,6 +19,9 @@ async function renderHome(roster, routes) {
 
 const listRowNames = () => screen.queryAllByText(/^(Emberlyn|Thornhide|Alt\d+)$/).map((text) => text.props.children);
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('rows', () => {
     test("describes a character's realm, spec, item level, score and vault", async () => {
         await renderHome(createRoster([{ ...emberlyn, vault: createVaultStatus({ raid: 5, dungeons: 8 }) }]));

@@ -33,6 +33,9 @@ async function deleteAccount() {
     fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('keeps the interface language after a restart', async () => {
     const { services } = await renderSettings();
     await selectOption(/^Interface language/, '한국어');

@@ -13,6 +13,9 @@ async function finishSignInWith(outcome) {
     fireEvent.press(await screen.findByText(outcome));
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('selects the region of the device locale', async () => {
     await renderApp({ services: createStandInServices({ locale: 'en-GB' }) });
 
