@@ -22,7 +22,7 @@ export const colors = {
     backdrop: withAlpha('#01021A', 0.72),
 
     text: '#ECECF4',
-    textSecondary: '#A9ADCB',
+    textSecondary: '#B1B5D1',
     textOnAccent: '#0B0D3A',
 
     accent: CYAN,

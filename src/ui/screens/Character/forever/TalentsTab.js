@@ -12,6 +12,9 @@ import { CardSkeleton } from 'ui/screens/Character/TabSkeleton';
 import { TalentSheet } from 'ui/widgets/TalentSheet';
 import { TalentTree } from 'ui/widgets/TalentTree';
 
+/** A tree's name can be one long word, and has a third of the card's width. */
+const MAX_TREE_NAME_FONT_SCALE = 1.15;
+
 const ICON_KIND = 'forever-spell';
 
 /**
@@ -97,7 +100,12 @@ function TreeOption({ name, spentPoints, isSelected, onPress }) {
             <Text variant='heading' color={spentPoints > 0 ? colors.gold : colors.textSecondary}>
                 {spentPoints}
             </Text>
-            <Text variant='micro' color={isSelected ? colors.text : colors.textSecondary} align='center'>
+            <Text
+                variant='micro'
+                color={isSelected ? colors.text : colors.textSecondary}
+                align='center'
+                maxFontSizeMultiplier={MAX_TREE_NAME_FONT_SCALE}
+            >
                 {name}
             </Text>
         </Touchable>
