@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { getCharacterPath } from 'api/characters';
 import { useApiQuery } from 'api/queries';
-import { SECOND_MS } from 'domain/time';
+import { RETENTION_MS, SECOND_MS } from 'domain/time';
 
 /** @typedef {import('api/schema').components['schemas']} Schemas */
 
@@ -18,11 +18,15 @@ function getPollInterval(detail) {
     return sections.some((section) => section.state === 'failed' || section.isStale) && FAILURE_POLL_INTERVAL_MS;
 }
 
-/** Returns `detail`, except that a section that is loading or has failed keeps its data from `previousDetail`. */
+/**
+ * Returns `detail`, except that a section that is loading or has failed keeps its data from `previousDetail`, until
+ * that data is past retention.
+ */
 function keepLoadedSections(previousDetail, detail) {
     const entries = Object.entries(detail).map(([name, value]) => {
         const previous = previousDetail?.[name];
-        if (previous?.state !== 'ready' || !['loading', 'failed'].includes(value.state)) {
+        const isPastRetention = Date.now() - previous?.fetchedAt > RETENTION_MS;
+        if (previous?.state !== 'ready' || isPastRetention || !['loading', 'failed'].includes(value.state)) {
             return [name, value];
         }
         const isUpdating = value.state === 'loading';

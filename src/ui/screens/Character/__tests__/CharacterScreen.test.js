@@ -11,6 +11,7 @@ import {
 } from 'dev/testing/characterDetailFixtures';
 import { createProblem } from 'dev/testing/renderApp';
 import { createCharacter, createRoster, createVaultStatus } from 'dev/testing/rosterFixtures';
+import { DAY_MS } from 'domain/time';
 
 const neverAnswer = () => new Promise(() => {});
 
@@ -151,6 +152,25 @@ describe('refresh', () => {
 
         expect(await screen.findByText(/Couldn't refresh/)).toBeOnTheScreen();
         expect(screen.getByText('Ember Crown')).toBeOnTheScreen();
+    });
+
+    it('drops the data of a failing section after 30 days', async () => {
+        const { server } = await renderCharacter({ tab: 'gear', detail: createRetailDetail() });
+        await screen.findByText('Ember Crown');
+        server.routes[RETAIL_DETAIL_ROUTE] = createRetailDetail({ gear: { state: 'failed' } });
+        jest.setSystemTime(Date.now() + 31 * DAY_MS);
+
+        await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+        expect(await screen.findByText("Couldn't load gear")).toBeOnTheScreen();
+    });
+
+    it('disables Check again while offline', async () => {
+        const { services } = await renderCharacter({ detail: neverAnswer, character: { status: 'unavailable' } });
+
+        act(() => services.network.setOnline(false));
+
+        expect(screen.getByRole('button', { name: 'Check again' })).toBeDisabled();
     });
 
     it('loads the tabs again when the roster row reports a new logout', async () => {
