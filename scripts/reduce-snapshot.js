@@ -26,12 +26,18 @@ function addListing(book, price, quantity) {
 
 const books = new Map();
 for (const row of JSON.parse(readFileSync(process.argv[2], 'utf8')).auctions) {
-    let book = books.get(row.item.id);
+    const price = row.buyout ? Math.ceil(row.buyout / row.quantity) : row.unit_price;
+    if (!price) {
+        continue;
+    }
+    // A negative key is a pet species, which keeps the keys small integers.
+    const key = row.item.pet_species_id ? -row.item.pet_species_id : row.item.id;
+    let book = books.get(key);
     if (!book) {
         book = { levels: [], levelQuantity: 0, totalQuantity: 0, highestPrice: 0 };
-        books.set(row.item.id, book);
+        books.set(key, book);
     }
-    addListing(book, row.unit_price, row.quantity);
+    addListing(book, price, row.quantity);
 }
 
 let checksum = 0;
