@@ -64,6 +64,15 @@ CREATE TABLE auction_items (
     PRIMARY KEY (item_id, pet_species_id, line)
 );
 
+-- Listed items that the catalogs' passes missed and that were requested by id.
+CREATE TABLE auction_item_lookups (
+    line       text NOT NULL,
+    item_id    integer NOT NULL,
+    claimed_at timestamptz NOT NULL,
+    retry_at   timestamptz NOT NULL,
+    PRIMARY KEY (line, item_id)
+);
+
 -- The server folds the names and computes their n-grams, so a match does not depend on the database's locale.
 CREATE TABLE auction_search_names (
     item_id        integer NOT NULL,
@@ -78,5 +87,5 @@ CREATE INDEX auction_search_names_item ON auction_search_names (item_id, pet_spe
 CREATE INDEX auction_search_names_ngrams ON auction_search_names USING gin (ngrams);
 
 -- +goose Down
-DROP TABLE auction_search_names, auction_items, auction_catalogs, auction_price_history, auction_prices,
-    auction_markets;
+DROP TABLE auction_search_names, auction_item_lookups, auction_items, auction_catalogs, auction_price_history,
+    auction_prices, auction_markets;

@@ -20,7 +20,7 @@ paths:
         - &auctionRuleset
           name: ruleset
           in: query
-          description: A ruleset key from /auctions/markets. Forever requires it.
+          description: A key or a name from /auctions/rulesets, in any case, or the publisher's id. Forever requires it.
           x-go-type-skip-optional-pointer: true
           schema:
             type: string

@@ -31,6 +31,7 @@ func (s *Server) registerItemRoutes() {
 	}
 	s.handle(namespaceStatic, "/data/wow/pet/index", servePetIndex)
 	s.handle(namespaceDynamic, "/data/wow/search/connected-realm", serveConnectedRealmSearch)
+	s.handle(namespaceDynamic, "/data/wow/connected-realm/{id}", serveConnectedRealm)
 	s.addGlyphChooser(func(r *apiRequest, resource string, id int) string {
 		space := r.namespace
 		if space == namespaceForeverStatic {
@@ -94,12 +95,24 @@ func servePetIndex(r *apiRequest) any {
 	return object{"pets": pets}
 }
 
-// serveConnectedRealmSearch makes each realm its own connected realm, with the same id.
 func serveConnectedRealmSearch(*apiRequest) any {
 	var results []object
 	for _, realm := range Realms {
-		realms := []object{{"id": realm.ID, "slug": realm.Slug, "name": realm.Name.buildTranslations()}}
-		results = append(results, object{"data": object{"id": realm.ID, "realms": realms}})
+		results = append(results, object{"data": buildConnectedRealm(realm)})
 	}
 	return object{"page": 1, "pageSize": len(results), "results": results}
+}
+
+func serveConnectedRealm(r *apiRequest) any {
+	for _, realm := range Realms {
+		if realm.ID == r.getIntParameter("id") {
+			return buildConnectedRealm(realm)
+		}
+	}
+	return nil
+}
+
+// buildConnectedRealm makes each realm its own connected realm, with the same id.
+func buildConnectedRealm(realm Realm) object {
+	return object{"id": realm.ID, "realms": []object{{"id": realm.ID, "slug": realm.Slug, "name": realm.Name.buildTranslations()}}}
 }

@@ -47,6 +47,29 @@ func TestCatalog_ResumesAtTheFailedPage(t *testing.T) {
 	require.Equal(t, 1, server.Publisher.CountRequests(url.QueryEscape("[1,]")+"&namespace=static-us"))
 }
 
+func TestCatalog_ContinuesAfterAPageThatIsSmallerThanRequested(t *testing.T) {
+	server := startServer(t)
+	server.Publisher.SetItems("static", buildItems("Iron Ore", "Tin Ore"))
+	server.Publisher.AddFault(standin.Fault{
+		Match: url.QueryEscape("[1,]") + "&namespace=static-us",
+		Body:  new(`{"page":1,"pageCount":2,"results":[{"data":{"id":1,"name":"Iron Ore"}}]}`),
+	})
+
+	server.loadMarket(commodities)
+
+	require.Equal(t, []string{"Iron Ore", "Tin Ore"}, server.searchNames(commodities, "ore"))
+}
+
+func TestCatalog_FindsItemsWithoutThePetIndex(t *testing.T) {
+	server := startServer(t)
+	server.Publisher.SetItems("static", buildItems("Iron Ore"))
+	server.Publisher.AddFault(standin.Fault{Match: "/pet/index", Status: http.StatusNotFound})
+
+	server.loadMarket(commodities)
+
+	require.Equal(t, []string{"Iron Ore"}, server.searchNames(commodities, "ore"))
+}
+
 func TestCatalog_PicksUpARenamedItemTheNextDay(t *testing.T) {
 	server := startWithOre(t)
 	server.Publisher.SetItems("static", buildItems("Steel Ore"))

@@ -1,6 +1,7 @@
 package auctions_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 	"time"
@@ -96,6 +97,37 @@ func TestIngestion_KeepsAWholeHouseWhenItsSecondListFails(t *testing.T) {
 	require.Equal(t, expected, server.searchItems(normalHorde, "claymore").Items)
 }
 
+func TestIngestion_UpdatesAHouseWhenOnlyItsSecondListChanged(t *testing.T) {
+	server := startServer(t)
+	server.Publisher.SetItems("static-forever", buildItems("Iron Ore"))
+	server.loadMarket(normalHorde)
+	server.Publisher.SetAuctions(fmt.Sprintf(standin.HouseCommoditiesPath, 114), []standin.Auction{buildCommodity(1, 700, 1)})
+	server.Publisher.AddFault(standin.Fault{Match: "/114?", Status: http.StatusNotModified, Body: new(""), Count: 1})
+
+	server.advanceAndRefresh(time.Hour)
+
+	require.Equal(t, new(int64(700)), server.getPrices(normalHorde + "&itemIds=1").Items[0].PriceCopper)
+}
+
+func TestIngestion_LetsAnotherInstanceResumeAtOnceAfterAShutdown(t *testing.T) {
+	first := startServer(t)
+	second := auctionServer{first.StartInstance()}
+	first.Publisher.AddFault(standin.Fault{Match: standin.CommoditiesPath, Hang: true})
+	first.Publisher.AddFault(standin.Fault{Match: "/search/item", Hang: true})
+	first.getPrices(commodities)
+	require.Eventually(t, func() bool {
+		return first.Publisher.CountRequests(standin.CommoditiesPath) > 0 && first.Publisher.CountRequests("/search/item") > 0
+	}, time.Minute, 10*time.Millisecond)
+	first.App.Tasks.Close()
+	first.Publisher.ClearFaults()
+
+	second.loadMarket(commodities)
+
+	status := second.getPrices(commodities).Status
+	require.Equal(t, auction.StatusReady, status.Prices)
+	require.Equal(t, auction.StatusReady, status.Catalog)
+}
+
 func TestIngestion_SendsTheSnapshotTimeAsIfModifiedSince(t *testing.T) {
 	server := startWithOre(t)
 
@@ -133,51 +165,4 @@ func TestIngestion_ResumesWhenAStoppedMarketIsUsedAgain(t *testing.T) {
 	server.WaitUntilIdle()
 
 	require.EqualValues(t, 700, *server.getOre().PriceCopper)
-}
-
-func TestHistory_KeepsTheLastPriceOfEachIntervalWithAListing(t *testing.T) {
-	server := startWithOre(t)
-	server.setOrePrice(600)
-	server.advanceAndRefresh(time.Hour)
-	server.setOrePrice(700)
-	server.advanceAndRefresh(6 * time.Hour)
-	server.setOrePrice(800)
-	server.advanceAndRefresh(9 * time.Hour)
-
-	require.Equal(t, []auction.PricePoint{
-		{Time: time.Date(2027, 1, 12, 9, 0, 0, 0, time.UTC).UnixMilli(), PriceCopper: 600},
-		{Time: time.Date(2027, 1, 12, 15, 0, 0, 0, time.UTC).UnixMilli(), PriceCopper: 700},
-		{Time: time.Date(2027, 1, 13, 0, 0, 0, 0, time.UTC).UnixMilli(), PriceCopper: 800},
-	}, server.getOre().History)
-}
-
-func TestHistory_IsBoundedToFourteenDays(t *testing.T) {
-	server := startWithOre(t)
-	for range 20 {
-		server.Clock.Advance(day)
-		server.loadMarket(commodities)
-	}
-
-	server.RunJob("auction-retention")
-
-	require.Len(t, server.getOre().History, 14)
-	require.Equal(t, 15, countRows(t, server, "auction_price_history"))
-}
-
-func TestRetention_DeletesEverythingThatIsNoLongerRefreshed(t *testing.T) {
-	server := startWithOre(t)
-	server.Clock.Advance(31 * day)
-
-	server.RunJob("auction-retention")
-
-	for _, table := range []string{
-		"auction_markets", "auction_prices", "auction_price_history", "auction_items", "auction_search_names",
-	} {
-		require.Zero(t, countRows(t, server, table), table)
-	}
-}
-
-func countRows(t *testing.T, server auctionServer, table string) (rowCount int) {
-	require.NoError(t, server.App.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+table).Scan(&rowCount))
-	return rowCount
 }

@@ -28,6 +28,31 @@ func TestMarkets_ReadsTheHouseOfTheRulesetAndFaction(t *testing.T) {
 	}
 }
 
+func TestMarkets_AcceptsARulesetByKeyNameOrID(t *testing.T) {
+	server := startServer(t)
+
+	for _, ruleset := range []string{"roleplay-pvp", "ROLEPLAY-PVP", "roleplay+pvp", "15"} {
+		server.loadMarket("region=eu&line=forever&faction=horde&ruleset=" + ruleset)
+	}
+
+	require.Equal(t, 2, server.Publisher.CountRequests("/ruleset/15/auctions/124"), "one load of two lists")
+	require.Equal(t, 2, server.Publisher.CountRequests("/ruleset/"))
+}
+
+func TestMarkets_ListsRealmsFromTheIndexWhenTheSearchIsMissing(t *testing.T) {
+	server := startServer(t)
+	server.Publisher.AddFault(standin.Fault{Match: "/search/connected-realm", Status: http.StatusNotFound})
+	server.Publisher.AddFault(standin.Fault{
+		Match: "/connected-realm/index",
+		Body:  new(`{"connected_realms":[{"href":"/connected-realm/9"},{"href":"/connected-realm/1403"}]}`),
+	})
+
+	response := server.NewClient("").Get("/auctions/realms?region=eu")
+
+	require.Equal(t, []auction.Realm{{ConnectedRealmID: 1403, Slug: "draenor", Name: "Draenor"}},
+		testserver.Decode[struct{ Realms []auction.Realm }](response).Realms)
+}
+
 func TestMarkets_JoinsBothListsOfAHouse(t *testing.T) {
 	server := startServer(t)
 	server.loadMarket(normalHorde)

@@ -1,13 +1,8 @@
 package auctions_test
 
 import (
-	"bytes"
-	"compress/gzip"
 	"encoding/json"
-	"io"
-	"os"
-	"path/filepath"
-	"strings"
+	"net/http"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -19,15 +14,7 @@ import (
 )
 
 func readSample(t *testing.T, name string) *string {
-	content, err := os.ReadFile(filepath.Join(testserver.GetSamplesDirectory(t), "market", name))
-	require.NoError(t, err)
-	if strings.HasSuffix(name, ".gz") {
-		reader, err := gzip.NewReader(bytes.NewReader(content))
-		require.NoError(t, err)
-		content, err = io.ReadAll(reader)
-		require.NoError(t, err)
-	}
-	return new(string(content))
+	return new(string(testserver.ReadMarketSample(t, name)))
 }
 
 // addLowestPrices is the simplest calculation that could work. It shares no code with the server.
@@ -64,6 +51,8 @@ func TestRecordedSnapshots_GiveTheLowestPricesOfASimpleCalculation(t *testing.T)
 		t.Run(name, func(t *testing.T) {
 			testserver.GetSamplesDirectory(t)
 			server := startServer(t)
+			// The stand-in knows none of the recorded items, so looking them up would only take time.
+			server.Publisher.AddFault(standin.Fault{Match: itemPath, Status: http.StatusBadRequest})
 			expected := map[[2]int64]int64{}
 			for match, sample := range testCase.samplesByMatch {
 				body := readSample(t, sample)

@@ -53,20 +53,21 @@ type CatalogState struct {
 	HasFailed  bool
 }
 
-// RefreshCatalogs starts or resumes a pass over every catalog that is due.
+// RefreshCatalogs starts or resumes a pass over every catalog that is due, and looks up what the passes missed.
 func (s *Service) RefreshCatalogs(ctx context.Context) error {
 	var failures []error
 	for _, line := range []game.Line{game.LineRetail, game.LineForever} {
 		for _, catalog := range catalogsByLine[line] {
 			failures = append(failures, s.refreshCatalog(ctx, catalog))
 		}
+		failures = append(failures, s.lookUpUnnamedItems(ctx, line))
 	}
 	return errors.Join(failures...)
 }
 
 func (s *Service) startCatalogLoad(ctx context.Context, catalog Catalog) {
 	s.Tasks.Go(quota.WithPriority(ctx, quota.Background), "load item catalog", func(ctx context.Context) error {
-		return s.refreshCatalog(ctx, catalog)
+		return errors.Join(s.refreshCatalog(ctx, catalog), s.lookUpUnnamedItems(ctx, catalog.Line))
 	})
 }
 
@@ -77,7 +78,7 @@ func (s *Service) refreshCatalog(ctx context.Context, catalog Catalog) error {
 	}
 	if err := s.loadCatalogPages(ctx, catalog, nextItemID); err != nil {
 		return errors.Join(fmt.Errorf("load catalog %s: %w", catalog.Name, err),
-			s.Catalogs.RecordCatalogFailure(ctx, catalog, s.Now().Add(failureDelay)))
+			s.Catalogs.RecordCatalogFailure(context.WithoutCancel(ctx), catalog, s.getRetryTime(ctx)))
 	}
 	return nil
 }

@@ -81,7 +81,13 @@ func (s *Service) startMarketLoad(ctx context.Context, market MarketState) {
 	// Everyone shares the result, so no caller pays for it, and it never spends the players' part of the quota.
 	s.Tasks.Go(quota.WithPriority(ctx, quota.Background), "load auction market", func(ctx context.Context) error {
 		defer s.requestedLoads.Release(1)
-		return s.refreshMarket(ctx, market.ID)
+		if err := s.refreshMarket(ctx, market.ID); err != nil {
+			return err
+		}
+		s.Tasks.Go(ctx, "look up auction items", func(ctx context.Context) error {
+			return s.lookUpUnnamedItems(ctx, market.getLine())
+		})
+		return nil
 	})
 }
 
@@ -93,7 +99,7 @@ func (s *Service) refreshMarket(ctx context.Context, marketID int32) error {
 	snapshotAt, err := s.ingestSnapshot(ctx, market)
 	if err != nil {
 		return errors.Join(fmt.Errorf("load market %+v: %w", market.Market, err),
-			s.Markets.RecordMarketFailure(ctx, marketID, s.Now().Add(failureDelay)))
+			s.Markets.RecordMarketFailure(context.WithoutCancel(ctx), marketID, s.getRetryTime(ctx)))
 	}
 	now := s.Now()
 	untilNextSnapshot := snapshotAt.Add(snapshotPeriod).Sub(now)
@@ -113,4 +119,12 @@ func (s *Service) ingestSnapshot(ctx context.Context, market MarketState) (time.
 		snapshot.TakenAt = s.Now()
 	}
 	return snapshot.TakenAt, s.Markets.ReplacePrices(ctx, market.ID, snapshot)
+}
+
+// getRetryTime returns when a load that failed under ctx is due again. One that a shutdown cancelled is due at once.
+func (s *Service) getRetryTime(ctx context.Context) time.Time {
+	if ctx.Err() != nil {
+		return s.Now()
+	}
+	return s.Now().Add(failureDelay)
 }

@@ -4,6 +4,8 @@ import (
 	"cmp"
 	"context"
 	"slices"
+	"strconv"
+	"strings"
 	"time"
 
 	"ninefold/server/internal/cache"
@@ -35,6 +37,13 @@ type Market struct {
 	PublisherID int
 	// RulesetID is the publisher's ruleset id of a house.
 	RulesetID int
+}
+
+func (m Market) getLine() game.Line {
+	if m.Kind == KindHouse {
+		return game.LineForever
+	}
+	return game.LineRetail
 }
 
 // Selection is a player's choice of markets. Ruleset and Faction apply to Forever, ConnectedRealmID to the current
@@ -113,10 +122,15 @@ func (s *Service) resolveMarkets(ctx context.Context, selection Selection) ([]Ma
 
 func (s *Service) resolveHouse(selection Selection) ([]Market, error) {
 	for _, ruleset := range s.ListRulesets(selection.Region) {
-		if houseID, hasHouse := ruleset.Houses[selection.Faction]; hasHouse && ruleset.Key == selection.Ruleset {
+		if houseID, hasHouse := ruleset.Houses[selection.Faction]; hasHouse && isRulesetNamed(ruleset, selection.Ruleset) {
 			return []Market{{Region: selection.Region, Kind: KindHouse, PublisherID: houseID, RulesetID: ruleset.ID}}, nil
 		}
 	}
 	return nil, problem.New(problem.Invalid, "unknown_market", "region %s has no house for ruleset %q and faction %q",
 		selection.Region, selection.Ruleset, selection.Faction)
+}
+
+// isRulesetNamed reports whether text is the ruleset's key, its name or the publisher's id, in any case.
+func isRulesetNamed(ruleset season.Ruleset, text string) bool {
+	return strings.EqualFold(text, ruleset.Key) || strings.EqualFold(text, ruleset.Name) || text == strconv.Itoa(ruleset.ID)
 }

@@ -19,6 +19,8 @@ type Source interface {
 	FetchRealms(ctx context.Context, region game.Region) ([]TranslatedRealm, error)
 	// FetchCatalogPage returns the next items of catalog, from firstItemID up.
 	FetchCatalogPage(ctx context.Context, region game.Region, catalog Catalog, firstItemID int32) (CatalogPage, error)
+	// FetchCatalogItem returns game.ErrNotFound when catalog has no name for itemID.
+	FetchCatalogItem(ctx context.Context, region game.Region, catalog Catalog, itemID int32) (CatalogItem, error)
 }
 
 // MarketStore keeps the tracked markets and their prices.
@@ -45,6 +47,12 @@ type CatalogStore interface {
 	// SaveCatalogPage stores the items and the position of the next page in one transaction.
 	SaveCatalogPage(ctx context.Context, catalog Catalog, page CatalogPage, now, nextCheckAt time.Time) error
 	RecordCatalogFailure(ctx context.Context, catalog Catalog, nextCheckAt time.Time) error
+	// ClaimUnnamedItems returns the ids of listed items that have no name, most units first, and records the claims.
+	ClaimUnnamedItems(ctx context.Context, line game.Line, now time.Time, limits LookupLimits) ([]int32, error)
+	// ReleaseUnnamedItems lets itemIDs be claimed again at retryAt.
+	ReleaseUnnamedItems(ctx context.Context, line game.Line, itemIDs []int32, retryAt time.Time) error
+	// SaveCatalogItems stores items outside a pass.
+	SaveCatalogItems(ctx context.Context, catalog Catalog, items []CatalogItem, now time.Time) error
 	DeleteItems(ctx context.Context, fetchedBefore time.Time) error
 }
 

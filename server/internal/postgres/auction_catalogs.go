@@ -59,19 +59,10 @@ func (s *AuctionCatalogStore) SaveCatalogPage(
 	ctx context.Context, catalog auction.Catalog, page auction.CatalogPage, now, nextCheckAt time.Time,
 ) error {
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		// A catalog and its fallback write the same rows, so they take turns.
-		_, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext('auction_items'), hashtext($1))`, catalog.Line)
-		if err != nil {
+		if err := saveCatalogItems(ctx, tx, catalog, page.Items, now); err != nil {
 			return err
 		}
-		renamedItems, err := upsertCatalogItems(ctx, tx, catalog, page.Items, now)
-		if err != nil {
-			return err
-		}
-		if err := replaceSearchNames(ctx, tx, catalog.Line, renamedItems); err != nil {
-			return err
-		}
-		_, err = tx.Exec(ctx, `
+		_, err := tx.Exec(ctx, `
 			UPDATE auction_catalogs SET
 				item_count = $3 + CASE WHEN next_item_id = 1 THEN 0 ELSE item_count END,
 				next_item_id = greatest($2, 1), is_complete = is_complete OR $2 = 0,
@@ -79,6 +70,13 @@ func (s *AuctionCatalogStore) SaveCatalogPage(
 			WHERE name = $1`, catalog.Name, page.NextItemID, len(page.Items), nextCheckAt)
 		return err
 	})
+}
+
+// SaveCatalogItems stores items outside a pass.
+func (s *AuctionCatalogStore) SaveCatalogItems(
+	ctx context.Context, catalog auction.Catalog, items []auction.CatalogItem, now time.Time,
+) error {
+	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error { return saveCatalogItems(ctx, tx, catalog, items, now) })
 }
 
 // RecordCatalogFailure records a failed page. The next attempt resumes with that page.
@@ -91,10 +89,24 @@ func (s *AuctionCatalogStore) RecordCatalogFailure(ctx context.Context, catalog 
 // DeleteItems deletes the items that the publisher last listed before fetchedBefore.
 func (s *AuctionCatalogStore) DeleteItems(ctx context.Context, fetchedBefore time.Time) error {
 	_, err := s.pool.Exec(ctx, `
-		WITH deleted AS (DELETE FROM auction_items WHERE fetched_at < $1 RETURNING line, item_id, pet_species_id)
+		WITH deleted AS (DELETE FROM auction_items WHERE fetched_at < $1 RETURNING line, item_id, pet_species_id),
+			deleted_lookups AS (DELETE FROM auction_item_lookups WHERE claimed_at < $1)
 		DELETE FROM auction_search_names
 		WHERE (line, item_id, pet_species_id) IN (SELECT line, item_id, pet_species_id FROM deleted)`, fetchedBefore)
 	return err
+}
+
+func saveCatalogItems(ctx context.Context, tx pgx.Tx, catalog auction.Catalog, items []auction.CatalogItem, now time.Time) error {
+	// A catalog and its fallback write the same rows, so they take turns.
+	_, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext('auction_items'), hashtext($1))`, catalog.Line)
+	if err != nil {
+		return err
+	}
+	renamedItems, err := upsertCatalogItems(ctx, tx, catalog, items, now)
+	if err != nil {
+		return err
+	}
+	return replaceSearchNames(ctx, tx, catalog.Line, renamedItems)
 }
 
 // upsertCatalogItems stores items and returns those that are new or have other names than before.

@@ -2,6 +2,7 @@ package publisher
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"time"
@@ -16,6 +17,8 @@ const (
 	// The largest snapshot is about 40 MB.
 	snapshotMaxBytes = 256 << 20
 	snapshotTimeout  = time.Minute
+	// maxListLag is the longest recorded gap between two snapshots. A list that lags more is not being updated.
+	maxListLag = 2 * time.Hour
 )
 
 // FetchSnapshot streams and reduces the listings of market. It returns game.ErrNotModified when the market has no
@@ -33,22 +36,51 @@ func (c *Client) FetchSnapshot(ctx context.Context, market auction.Market, since
 	case auction.KindHouse:
 		req.namespace = namespaceDynamic.forLine(game.LineForever)
 		req.path = fmt.Sprintf("/data/wow/ruleset/%d/auctions/%d", market.RulesetID, market.PublisherID)
+		return c.fetchHouseSnapshot(ctx, req)
 	}
 	reducer, takenAt, err := c.fetchListings(ctx, req)
 	if err != nil {
 		return auction.Snapshot{}, err
 	}
-
-	// A house's commodities are a second list, published together with the first.
-	if market.Kind == auction.KindHouse {
-		req.path, req.ifModifiedSince = req.path+"/commodities", time.Time{}
-		commodities, _, err := c.fetchListings(ctx, req)
-		if err != nil {
-			return auction.Snapshot{}, err
-		}
-		reducer.Merge(commodities)
-	}
 	return auction.Snapshot{TakenAt: takenAt, Prices: reducer.ListPrices()}, nil
+}
+
+// fetchHouseSnapshot joins the two lists of a Forever house when either has changed.
+func (c *Client) fetchHouseSnapshot(ctx context.Context, itemsRequest request) (auction.Snapshot, error) {
+	commoditiesRequest := itemsRequest
+	commoditiesRequest.path += "/commodities"
+	snapshot, err := c.fetchListPair(ctx, itemsRequest, commoditiesRequest)
+	if errors.Is(err, game.ErrNotModified) {
+		return c.fetchListPair(ctx, commoditiesRequest, itemsRequest)
+	}
+	return snapshot, err
+}
+
+// fetchListPair joins two lists if the first has changed.
+func (c *Client) fetchListPair(ctx context.Context, first, second request) (auction.Snapshot, error) {
+	reducer, firstTime, err := c.fetchListings(ctx, first)
+	if err != nil {
+		return auction.Snapshot{}, err
+	}
+	second.ifModifiedSince = time.Time{}
+	secondReducer, secondTime, err := c.fetchListings(ctx, second)
+	if err != nil {
+		return auction.Snapshot{}, err
+	}
+	reducer.Merge(secondReducer)
+	return auction.Snapshot{TakenAt: selectSnapshotTime(firstTime, secondTime), Prices: reducer.ListPrices()}, nil
+}
+
+// selectSnapshotTime returns the older of two lists' times, so that a house that was read between the updates of its
+// lists stays due. It ignores a list that lags by more than maxListLag.
+func selectSnapshotTime(older, newer time.Time) time.Time {
+	if older.After(newer) {
+		older, newer = newer, older
+	}
+	if newer.Sub(older) > maxListLag {
+		return newer
+	}
+	return older
 }
 
 func (c *Client) fetchListings(ctx context.Context, req request) (*auction.Reducer, time.Time, error) {

@@ -39,8 +39,9 @@ func (t translations) compact() map[game.Locale]string {
 }
 
 type searchPageJSON[T any] struct {
-	Page    int `json:"page"`
-	Results []struct {
+	Page      int `json:"page"`
+	PageCount int `json:"pageCount"`
+	Results   []struct {
 		Data T `json:"data"`
 	} `json:"results"`
 }
@@ -61,6 +62,14 @@ type catalogItemJSON struct {
 	IsStackable bool `json:"is_stackable"`
 }
 
+func (j catalogItemJSON) toCatalogItem() auction.CatalogItem {
+	return auction.CatalogItem{
+		ItemKey: auction.ItemKey{ItemID: j.ID}, Names: j.Name.compact(),
+		Quality: cmp.Or(j.Quality.Type, commonQuality), Level: j.Level,
+		ClassID: j.Class.ID, SubclassID: j.Subclass.ID, IsStackable: j.IsStackable,
+	}
+}
+
 // FetchCatalogPage returns the next items of catalog, from firstItemID up. The publisher caps the results of a
 // query, so pages are id ranges instead of page numbers.
 func (c *Client) FetchCatalogPage(
@@ -69,10 +78,7 @@ func (c *Client) FetchCatalogPage(
 	if catalog == auction.CatalogPets {
 		return c.fetchPetCatalog(ctx, region)
 	}
-	req := newSearchRequest(region, namespaceStatic.forLine(catalog.Line), "item")
-	if catalog == auction.CatalogClassicEra {
-		req.namespace = namespaceClassicEraStatic
-	}
+	req := newSearchRequest(region, getCatalogNamespace(catalog), "item")
 	req.query.Set("id", fmt.Sprintf("[%d,]", firstItemID))
 	var body searchPageJSON[catalogItemJSON]
 	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
@@ -84,49 +90,41 @@ func (c *Client) FetchCatalogPage(
 
 	var page auction.CatalogPage
 	for _, result := range body.Results {
-		item := result.Data
-		if names := item.Name.compact(); names != nil {
-			page.Items = append(page.Items, auction.CatalogItem{
-				ItemKey: auction.ItemKey{ItemID: item.ID}, Names: names,
-				Quality: cmp.Or(item.Quality.Type, commonQuality), Level: item.Level,
-				ClassID: item.Class.ID, SubclassID: item.Subclass.ID, IsStackable: item.IsStackable,
-			})
+		if item := result.Data.toCatalogItem(); item.Names != nil {
+			page.Items = append(page.Items, item)
 		}
 	}
-	if len(body.Results) == searchPageSize {
-		page.NextItemID = body.Results[searchPageSize-1].Data.ID + 1
+	// The publisher can send smaller pages than requested, so a short page is the last only if it says so.
+	if resultCount := len(body.Results); resultCount == searchPageSize || (resultCount > 0 && body.PageCount > 1) {
+		page.NextItemID = body.Results[resultCount-1].Data.ID + 1
 	}
 	return page, nil
 }
 
-// FetchRealms returns the current game's realms in region, without the tournament realms.
-func (c *Client) FetchRealms(ctx context.Context, region game.Region) ([]auction.TranslatedRealm, error) {
-	var body searchPageJSON[struct {
-		ID     int `json:"id"`
-		Realms []struct {
-			Slug         string       `json:"slug"`
-			Name         translations `json:"name"`
-			IsTournament bool         `json:"is_tournament"`
-		} `json:"realms"`
-	}]
-	req := newSearchRequest(region, namespaceDynamic, "connected-realm")
+// FetchCatalogItem returns one item of catalog. It returns game.ErrNotFound when catalog has no name for itemID.
+func (c *Client) FetchCatalogItem(
+	ctx context.Context, region game.Region, catalog auction.Catalog, itemID int32,
+) (auction.CatalogItem, error) {
+	req := request{
+		region: region, namespace: getCatalogNamespace(catalog), path: fmt.Sprintf("/data/wow/item/%d", itemID),
+		acceptsEmptyNotFound: true,
+	}
+	var body catalogItemJSON
 	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
-		return nil, err
+		return auction.CatalogItem{}, err
 	}
-	if len(body.Results) == 0 {
-		return nil, req.reportMissingField("results")
+	item := body.toCatalogItem()
+	if item.ItemID != itemID || item.Names == nil {
+		return auction.CatalogItem{}, game.ErrNotFound
 	}
-	var realms []auction.TranslatedRealm
-	for _, result := range body.Results {
-		for _, realm := range result.Data.Realms {
-			if !realm.IsTournament {
-				realms = append(realms, auction.TranslatedRealm{
-					ConnectedRealmID: result.Data.ID, Slug: realm.Slug, Names: realm.Name.compact(),
-				})
-			}
-		}
+	return item, nil
+}
+
+func getCatalogNamespace(catalog auction.Catalog) namespace {
+	if catalog == auction.CatalogClassicEra {
+		return namespaceClassicEraStatic
 	}
-	return realms, nil
+	return namespaceStatic.forLine(catalog.Line)
 }
 
 func (c *Client) fetchPetCatalog(ctx context.Context, region game.Region) (auction.CatalogPage, error) {
