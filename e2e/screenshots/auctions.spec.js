@@ -23,11 +23,6 @@ async function watchFirstResults(auctions, text, count) {
 
 test('search', async ({ app, capture, control, page, t }) => {
     const auctions = new AuctionsPage({ app });
-    const closeSheet = () =>
-        page
-            .getByRole('dialog')
-            .getByRole('button', { name: t('common.close') })
-            .click();
     await control('auctions/history', { region: 'us' });
     await app.continueAsGuest();
     await control('jobs', { name: 'auction-catalogs' });
@@ -43,22 +38,22 @@ test('search', async ({ app, capture, control, page, t }) => {
     await capture('without-realm');
     await auctions.openPicker('realm');
     await capture('realm-picker');
-    await closeSheet();
+    await auctions.closeSheet();
 
     await watchFirstResults(auctions, 'bismuth', 1);
     await capture('same-name');
     await listRows(page, t).nth(1).click();
     await expect(page.getByTestId('chart-plot').filter({ visible: true })).toBeVisible();
     await capture('item-sheet');
-    await closeSheet();
+    await auctions.closeSheet();
 
     await auctions.selectLine('forever');
     await auctions.openPicker('ruleset');
     await capture('ruleset-picker');
-    await closeSheet();
+    await auctions.closeSheet();
     await auctions.openPicker('faction');
     await capture('faction-picker');
-    await closeSheet();
+    await auctions.closeSheet();
     await watchFirstResults(auctions, 'ore', 1);
     await capture('forever');
     await auctions.scrollTo(page.getByText(t('auctions.search.showing', { shown: 50, total: 120 })));
@@ -100,10 +95,7 @@ test('search states', async ({ app, capture, control, page, t }) => {
     await listRows(page, t).first().click();
     await expect(page.getByRole('dialog').locator('[aria-busy=true]')).toHaveCount(0);
     await capture('outlier-sheet');
-    await page
-        .getByRole('dialog')
-        .getByRole('button', { name: t('common.close') })
-        .click();
+    await auctions.closeSheet();
 
     await control('faults', { match: '/ruleset/', status: 404 });
     await auctions.selectLine('forever');
@@ -150,14 +142,12 @@ test('watchlist', async ({ app, capture, control, page, t }) => {
 
     await listRows(page, t).first().click();
     await capture('watchlist-sheet');
-    await page
-        .getByRole('dialog')
-        .getByRole('button', { name: t('common.close') })
-        .click();
+    await auctions.closeSheet();
     await auctions.swipeRow(listRows(page, t).nth(1));
     await capture('watchlist-swipe');
     await auctions.getButton(t('common.delete')).click();
     await capture('watchlist-undo');
+    await auctions.getButton(t('common.undo')).click();
 
     await app.setOnline(false);
     await capture('watchlist-offline');

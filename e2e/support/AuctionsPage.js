@@ -37,6 +37,14 @@ export class AuctionsPage {
         await this.getButton(new RegExp(`^${this.t(`auctions.pickers.${name}`)}: `)).click();
     }
 
+    /** Closes the open sheet with its button. */
+    async closeSheet() {
+        await this.page
+            .getByRole('dialog')
+            .getByRole('button', { name: this.t('common.close') })
+            .click();
+    }
+
     /** Chooses `optionLabel` in a picker. */
     async pickOption(pickerName, optionLabel) {
         await this.openPicker(pickerName);

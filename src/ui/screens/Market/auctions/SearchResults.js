@@ -109,14 +109,13 @@ function EmptyResults({ search, query, status }) {
     if (!search.data || search.isPlaceholderData) {
         return <QueryPlaceholder compact query={search} skeleton={<SkeletonRows count={6} />} errorArea='auctions' />;
     }
+    const isCatalogReady = status.catalog === 'ready';
     return (
         <EmptyState
             compact
             glyph='spyglass'
-            title={t('auctions.search.emptyTitle', { query })}
-            message={t(
-                status.catalog === 'ready' ? 'auctions.search.emptyMessage' : 'auctions.search.emptyWhileLoading'
-            )}
+            title={t(isCatalogReady ? 'auctions.search.emptyTitle' : 'auctions.search.emptyYetTitle', { query })}
+            message={t(isCatalogReady ? 'auctions.search.emptyMessage' : 'auctions.search.emptyWhileLoading')}
             style={styles.empty}
         />
     );

@@ -16,8 +16,8 @@ export function useMarketSelection() {
 
     const realmSlug = realmSlugByRegion[region] ?? findDefaultRealmSlug(characters);
     const realm = realmsQuery.data?.realms.find(({ slug }) => slug === realmSlug);
-    // The saved ruleset may not exist in this region.
-    const rulesets = rulesetsQuery.data?.rulesets ?? [{ key: savedRulesetKey }];
+    // The saved ruleset may not exist in this region, and a region may have none.
+    const rulesets = rulesetsQuery.data?.rulesets.length ? rulesetsQuery.data.rulesets : [{ key: savedRulesetKey }];
     const ruleset = rulesets.find(({ key }) => key === savedRulesetKey) ?? rulesets[0];
 
     const connectedRealmId = realm?.connectedRealmId ?? null;

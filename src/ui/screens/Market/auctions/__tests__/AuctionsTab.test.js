@@ -11,6 +11,9 @@ import { createProblem, renderScreen } from 'dev/testing/renderApp';
 import { addWatchItem, useWatchlistStore } from 'stores/watchlist';
 import { AuctionsTab } from 'ui/screens/Market/auctions/AuctionsTab';
 
+// A list renders more rows from a timer. With fake timers, that happens only inside act.
+jest.useFakeTimers();
+
 function createPage(items, changes) {
     return {
         items: items.map(createAuctionItem),
@@ -126,6 +129,24 @@ it('shows the progress of the catalog above the results so far', async () => {
 
     await screen.findByText('Iron Ore');
     expect(screen.getByText('43,000 so far. Some items may be missing.')).toBeOnTheScreen();
+});
+
+it('does not claim that nothing matches while the catalog loads', async () => {
+    await renderTab(createPage([], { status: { ...READY_STATUS, catalog: 'loading' } }));
+
+    submitSearch('ore');
+
+    expect(await screen.findByText('No match for “ore” yet')).toBeOnTheScreen();
+});
+
+it('explains a search in a region that has no Forever ruleset', async () => {
+    const { server } = await renderTab(createProblem(400, 'unknown_market'));
+    server.routes['GET /auctions/rulesets'] = { rulesets: [] };
+    fireEvent.press(screen.getByRole('radio', { name: 'Forever' }));
+
+    submitSearch('ore');
+
+    expect(await screen.findByText(/That market isn't available/)).toBeOnTheScreen();
 });
 
 it('asks a guest for a realm before pricing gear', async () => {

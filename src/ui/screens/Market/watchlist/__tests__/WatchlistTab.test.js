@@ -15,6 +15,9 @@ import { useSettingsStore } from 'stores/settings';
 import { addWatchItem, useWatchlistStore } from 'stores/watchlist';
 import { WatchlistTab } from 'ui/screens/Market/watchlist/WatchlistTab';
 
+// A list renders more rows from a timer. With fake timers, that happens only inside act.
+jest.useFakeTimers();
+
 const PRICES_ROUTE = 'GET /auctions/prices';
 
 function createPriceList(changes) {
