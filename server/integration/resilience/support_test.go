@@ -1,4 +1,4 @@
-// Package resilience_test runs the whole server under load and faults, on loopback.
+// Package resilience_test runs the whole server through faults of the publisher, the database and its own process.
 package resilience_test
 
 import (
