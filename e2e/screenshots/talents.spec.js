@@ -171,7 +171,7 @@ test('offline in another data language', async ({ app, calculator, capture, page
     await app.setOnline(false);
     await app.openTab('Settings');
     await page.getByRole('button', { name: t('settings.dataLanguage') }).click();
-    await calculator.pickOption('Français');
+    await page.getByRole('radio', { name: t('settings.languages.fr') }).click();
     await app.openTab('Talents');
     await expect(page.getByText(t('talents.missingText.banner'))).toBeVisible();
     await capture('offline-without-text');

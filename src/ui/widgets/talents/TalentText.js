@@ -20,10 +20,12 @@ export function TalentText({ talent, rank, ...textProps }) {
             </Text>
         );
     }
+    // With a line limit, a paragraph break could leave the ellipsis alone on the last line.
+    const text = textProps.numberOfLines ? description.replace(/\s*\n\s*/g, ' ') : description;
     // Splitting on a captured pattern puts the numbers at the odd indexes.
     return (
         <Text {...textProps}>
-            {description.split(NUMBER_PATTERN).map((part, index) =>
+            {text.split(NUMBER_PATTERN).map((part, index) =>
                 index % 2 === 0 ? (
                     part
                 ) : (

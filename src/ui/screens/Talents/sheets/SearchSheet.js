@@ -9,6 +9,7 @@ import { EmptyState } from 'ui/components/EmptyState';
 import { SearchField } from 'ui/components/SearchField';
 import { Text } from 'ui/primitives/Text';
 import { TalentIcon } from 'ui/widgets/talents/TalentIcon';
+import { TalentText } from 'ui/widgets/talents/TalentText';
 import { styles } from './styles';
 
 /**
@@ -85,9 +86,7 @@ function MatchRow({ match: { tree, talent }, ...rowProps }) {
                         {tree.name}
                     </Text>
                 </View>
-                <Text variant='caption' color={colors.textSecondary} numberOfLines={2}>
-                    {talent.descriptions[0]?.replace(/\s+/g, ' ')}
-                </Text>
+                <TalentText talent={talent} rank={1} variant='caption' color={colors.textSecondary} numberOfLines={2} />
             </View>
         </CardRow>
     );
