@@ -47,6 +47,7 @@ function UnavailableRow({ character, onOpen, onHide, isFirst, isLast }) {
             isLast={isLast}
             label={`${character.name}, ${t('home.row.unavailable')}`}
             onPress={() => onOpen(character)}
+            style={styles.row}
             trailing={
                 <Button
                     variant='text'

@@ -22,7 +22,7 @@ import { RosterPlaceholder } from './RosterPlaceholder';
 import { useHomeScreen } from './useHomeScreen';
 
 /** A title and the rows that fit below the summary on the tallest phone. */
-const INITIAL_ITEM_COUNT = 7;
+const INITIAL_ITEM_COUNT = 8;
 
 /** The account's week: the reset, the affixes and every character with its vault. */
 export function HomeScreen() {
