@@ -3,6 +3,7 @@ package vault_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -38,6 +39,16 @@ func TestEdit_IsNotAddedToLaterObservations(t *testing.T) {
 	p.play(buildDelves(3))
 
 	assert.Equal(t, 4, p.refreshVault().WorldActivities)
+}
+
+func TestEdit_ReplacesHigherEarlierEdit(t *testing.T) {
+	p := startPlayer(t)
+	p.editCount("world", 4)
+	p.server.Clock.Advance(time.Minute)
+
+	p.editCount("world", 2)
+
+	assert.Equal(t, 2, p.getVault().WorldActivities)
 }
 
 func TestEdit_CanBeUndone(t *testing.T) {

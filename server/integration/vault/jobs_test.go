@@ -153,3 +153,17 @@ func TestUnavailableCharacter_LosesItsObservations(t *testing.T) {
 
 	assert.Equal(t, 0, p.countObservations())
 }
+
+func TestBaselineJob_RetriesCharacterWhoseDocumentFailed(t *testing.T) {
+	p := startPlayer(t)
+	p.play(buildDelves(2))
+	p.server.Publisher.AddFault(standin.Fault{Match: "/achievements/statistics", Status: http.StatusServiceUnavailable})
+	p.takeNextBaseline()
+	p.server.Publisher.ClearFaults()
+	p.server.Clock.Advance(5 * time.Minute)
+
+	p.server.RunJob("vault-baselines")
+	p.play(buildDelves(3))
+
+	assert.Equal(t, 3, p.refreshVault().WorldActivities)
+}

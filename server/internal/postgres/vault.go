@@ -7,6 +7,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"ninefold/server/internal/game"
 	"ninefold/server/internal/vault"
 )
 
@@ -22,23 +23,28 @@ func NewVaultStore(pool *pgxpool.Pool) *VaultStore {
 
 // ListRecords reads the observations, edits and history of keys in one round trip.
 func (s *VaultStore) ListRecords(
-	ctx context.Context, keys []int64, weekStart, historyStart time.Time,
+	ctx context.Context, keys []int64, week game.Week, historyStart time.Time,
 ) (map[int64]vault.Record, error) {
 	records := make(map[int64]vault.Record, len(keys))
 	batch := &pgx.Batch{}
 	batch.Queue(`
-		SELECT character_key, logout_at, observed_at, content FROM vault_observations
-		WHERE character_key = ANY($1) AND observed_at >= $2`, keys, weekStart,
+		SELECT character_key, logout_at, first_observed_at, observed_at, content FROM vault_observations
+		WHERE character_key = ANY($1) AND observed_at >= $2
+		UNION ALL (
+			SELECT DISTINCT ON (character_key) character_key, logout_at, first_observed_at, observed_at, content
+			FROM vault_observations WHERE character_key = ANY($1) AND observed_at < $2
+			ORDER BY character_key, observed_at DESC
+		)`, keys, week.Start,
 	).Query(func(rows pgx.Rows) error { return scanVaultObservations(rows, records) })
 	batch.Queue(`
-		SELECT character_key, json_object_agg(row_name, activity_count) FROM vault_edits
-		WHERE character_key = ANY($1) AND week_start = $2
-		GROUP BY character_key`, keys, weekStart,
+		SELECT character_key, jsonb_object_agg(row_name, activity_count ORDER BY edited_at) FROM vault_edits
+		WHERE character_key = ANY($1) AND edited_at >= $2 AND edited_at < $3
+		GROUP BY character_key`, keys, week.Start, week.End,
 	).Query(func(rows pgx.Rows) error { return scanVaultEdits(rows, records) })
 	batch.Queue(`
 		SELECT character_key, week_start, slots_unlocked FROM vault_weeks
 		WHERE character_key = ANY($1) AND week_start >= $2 AND week_start < $3
-		ORDER BY week_start`, keys, historyStart, weekStart,
+		ORDER BY week_start`, keys, historyStart, week.Start,
 	).Query(func(rows pgx.Rows) error { return scanVaultHistory(rows, records) })
 	return records, s.pool.SendBatch(ctx, batch).Close()
 }
@@ -46,14 +52,14 @@ func (s *VaultStore) ListRecords(
 func scanVaultObservations(rows pgx.Rows, records map[int64]vault.Record) error {
 	for rows.Next() {
 		var (
-			key                  int64
-			logoutAt, observedAt time.Time
-			observation          vault.Observation
+			key                                   int64
+			logoutAt, firstObservedAt, observedAt time.Time
+			observation                           vault.Observation
 		)
-		if err := rows.Scan(&key, &logoutAt, &observedAt, &observation); err != nil {
+		if err := rows.Scan(&key, &logoutAt, &firstObservedAt, &observedAt, &observation); err != nil {
 			return err
 		}
-		observation.LogoutAt, observation.ObservedAt = logoutAt, observedAt
+		observation.LogoutAt, observation.FirstObservedAt, observation.ObservedAt = logoutAt, firstObservedAt, observedAt
 		record := records[key]
 		record.Observations = append(record.Observations, observation)
 		records[key] = record
@@ -96,11 +102,12 @@ func scanVaultHistory(rows pgx.Rows, records map[int64]vault.Record) error {
 // observation that an overlapping refresh has already superseded.
 func (s *VaultStore) SaveObservation(ctx context.Context, key int64, observation vault.Observation) error {
 	_, err := s.pool.Exec(ctx, `
-		INSERT INTO vault_observations (character_key, logout_at, observed_at, content) VALUES ($1, $2, $3, $4)
+		INSERT INTO vault_observations (character_key, logout_at, first_observed_at, observed_at, content)
+		VALUES ($1, $2, $3, $4, $5)
 		ON CONFLICT (character_key, logout_at) DO UPDATE
 		SET observed_at = excluded.observed_at, content = vault_observations.content || excluded.content
 		WHERE vault_observations.observed_at <= excluded.observed_at`,
-		key, observation.LogoutAt, observation.ObservedAt, observation)
+		key, observation.LogoutAt, observation.FirstObservedAt, observation.ObservedAt, observation)
 	return err
 }
 
@@ -110,21 +117,21 @@ func (s *VaultStore) DeleteObservations(ctx context.Context, key int64) error {
 	return err
 }
 
-// SaveEdit stores or replaces the edit of one row.
+// SaveEdit stores an edit of one row. ListRecords returns the latest one of the week.
 func (s *VaultStore) SaveEdit(
-	ctx context.Context, key int64, weekStart time.Time, rowName vault.RowName, count int,
+	ctx context.Context, key int64, editedAt time.Time, rowName vault.RowName, count int,
 ) error {
 	_, err := s.pool.Exec(ctx, `
-		INSERT INTO vault_edits (character_key, week_start, row_name, activity_count) VALUES ($1, $2, $3, $4)
-		ON CONFLICT (character_key, week_start, row_name) DO UPDATE SET activity_count = excluded.activity_count`,
-		key, weekStart, rowName, count)
+		INSERT INTO vault_edits (character_key, edited_at, row_name, activity_count) VALUES ($1, $2, $3, $4)
+		ON CONFLICT (character_key, edited_at, row_name) DO UPDATE SET activity_count = excluded.activity_count`,
+		key, editedAt, rowName, count)
 	return err
 }
 
-// DeleteEdit deletes the edit of one row, if there is one.
-func (s *VaultStore) DeleteEdit(ctx context.Context, key int64, weekStart time.Time, rowName vault.RowName) error {
+// DeleteEdits deletes the edits of one row that were made at or after since.
+func (s *VaultStore) DeleteEdits(ctx context.Context, key int64, since time.Time, rowName vault.RowName) error {
 	_, err := s.pool.Exec(ctx,
-		`DELETE FROM vault_edits WHERE character_key = $1 AND week_start = $2 AND row_name = $3`, key, weekStart, rowName)
+		`DELETE FROM vault_edits WHERE character_key = $1 AND edited_at >= $2 AND row_name = $3`, key, since, rowName)
 	return err
 }
 
@@ -150,7 +157,7 @@ func (s *VaultStore) RaiseSlotCount(ctx context.Context, key int64, weekStart ti
 func (s *VaultStore) DeleteBefore(ctx context.Context, detailCutoff, historyCutoff time.Time) error {
 	batch := &pgx.Batch{}
 	batch.Queue(`DELETE FROM vault_observations WHERE observed_at < $1`, detailCutoff)
-	batch.Queue(`DELETE FROM vault_edits WHERE week_start < $1`, detailCutoff)
+	batch.Queue(`DELETE FROM vault_edits WHERE edited_at < $1`, detailCutoff)
 	batch.Queue(`DELETE FROM vault_weeks WHERE week_start < $1`, historyCutoff)
 	return s.pool.SendBatch(ctx, batch).Close()
 }

@@ -17,6 +17,8 @@ vault:
   dungeonInstanceIds: [1030, 1041, 1202, 1304, 1309, 1311, 1313, 1322]
   # Achievement statistic ids. Each tier, from 1 up, has two counters; the larger increase counts.
   delves:
+    # The highest tier that is open below the maximum level, where a delve does not count for the vault.
+    maxLevelingTier: 3
     totalStatisticId: 40734
     tierStatisticIds:
       - [40766, 61779]

@@ -28,6 +28,7 @@ type Raid struct {
 type Delves struct {
 	TotalStatisticID int     `yaml:"totalStatisticId"`
 	TierStatisticIDs [][]int `yaml:"tierStatisticIds"`
+	MaxLevelingTier  int     `yaml:"maxLevelingTier"`
 }
 
 // QuestGroup is a set of quests that count as world activities of one tier.

@@ -21,6 +21,9 @@ type Edits map[RowName]int
 type evidence struct {
 	period Period
 	rules  season.Vault
+	// earlier is the newest logout that was last seen before the reset, or nil. The character may have played again
+	// before the reset, so its counters are only a floor for their values at the reset.
+	earlier *Observation
 	// baseline is a logout from before the reset that was still the latest one after the reset, or nil.
 	baseline *Observation
 	// logouts holds the observations of logouts within the period, oldest first.
@@ -34,6 +37,8 @@ type tally struct {
 	activities   []Activity
 	accuracy     Accuracy
 	trackedSince int64
+	// isIncomplete is true when a document of the latest logout is missing.
+	isIncomplete bool
 }
 
 // Calculate returns a character's vault in period. It is a pure function, and the order of observations does not
@@ -80,8 +85,7 @@ func collectEvidence(observations []Observation, period Period, rules season.Vau
 		case period.Contains(logoutAt):
 			facts.logouts = append(facts.logouts, observation)
 		case observation.ObservedAt.Before(period.Start):
-			// The character may have played again before the reset, so these counters could inflate the week.
-			facts.baseline = nil
+			facts.earlier, facts.baseline = observation, nil
 		default:
 			facts.baseline = observation
 		}
@@ -92,6 +96,11 @@ func collectEvidence(observations []Observation, period Period, rules season.Vau
 
 func (e evidence) isSeasonKnown() bool {
 	return e.period.SeasonID == e.rules.SeasonID
+}
+
+// isStalePeriod reports whether the publisher dates a document to an earlier period. A periodID of 0 is unknown.
+func (e evidence) isStalePeriod(periodID int) bool {
+	return periodID != 0 && periodID < e.period.ID
 }
 
 func (e evidence) tallyRows() (raid, dungeons, world tally) {

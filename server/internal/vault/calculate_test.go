@@ -179,12 +179,13 @@ func TestCalculate_StaysInRangeForArbitraryObservations(t *testing.T) {
 	observations := rapid.SliceOfN(rapid.Custom(func(t *rapid.T) vault.Observation {
 		run := character.KeystoneRun{KeyLevel: rapid.Int().Draw(t, "keyLevel"), CompletedAt: times.Draw(t, "completedAt")}
 		return vault.Observation{
-			LogoutAt:     times.Draw(t, "logoutAt"),
-			ObservedAt:   times.Draw(t, "observedAt"),
-			BossKills:    rapid.SliceOf(kills).Draw(t, "bossKills"),
-			KeystoneRuns: []vault.KeystoneRun{{KeystoneRun: run}},
-			Dungeons:     map[int]vault.DungeonCounters{p.rules.DungeonInstanceIDs[0]: {Mythic: counters.Draw(t, "mythic")}},
-			Statistics:   map[int]vault.Counter{p.rules.Delves.TotalStatisticID: counters.Draw(t, "delves")},
+			LogoutAt:        times.Draw(t, "logoutAt"),
+			FirstObservedAt: times.Draw(t, "firstObservedAt"),
+			ObservedAt:      times.Draw(t, "observedAt"),
+			BossKills:       rapid.SliceOf(kills).Draw(t, "bossKills"),
+			KeystoneRuns:    []vault.KeystoneRun{{KeystoneRun: run}},
+			Dungeons:        map[int]vault.DungeonCounters{p.rules.DungeonInstanceIDs[0]: {Mythic: counters.Draw(t, "mythic")}},
+			Statistics:      map[int]vault.Counter{p.rules.Delves.TotalStatisticID: counters.Draw(t, "delves")},
 		}
 	}), 0, 8)
 

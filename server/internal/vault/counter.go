@@ -18,6 +18,8 @@ type increase struct {
 	times []time.Time
 	// beforeReset is the increase over the baseline that a timestamp dates to before the reset.
 	beforeReset int
+	// beforeTracking is the part of count, 0 or 1, that precedes the first reading.
+	beforeTracking int
 }
 
 // measureIncrease follows one counter through the baseline and the period's logouts.
@@ -25,7 +27,7 @@ type increase struct {
 // The counter's value at the reset is its last reading that is dated before the reset. Without such a reading, the
 // first reading proves one activity and only later increases add to it, which makes the result a lower bound.
 func (e evidence) measureIncrease(read counterReader) increase {
-	readings := e.listReadings(read)
+	readings := listReadings(read, slices.Concat([]*Observation{e.baseline}, e.logouts)...)
 	firstIndex := slices.IndexFunc(readings, e.isUpdatedInPeriod)
 	if firstIndex < 0 {
 		firstIndex = len(readings)
@@ -39,27 +41,43 @@ func (e evidence) measureIncrease(read counterReader) increase {
 	if len(sinceReset) == 0 {
 		return result
 	}
-	quantityAtReset := sinceReset[0].Quantity - 1
-	if len(beforeReset) > 0 {
-		quantityAtReset = getHighestQuantity(beforeReset)
+	pastReadings := slices.Concat(listReadings(read, e.earlier), beforeReset)
+	quantityAtReset := getHighestQuantity(pastReadings)
+	if len(beforeReset) == 0 {
+		quantityAtReset = max(quantityAtReset, sinceReset[0].Quantity-1)
 	}
-	for _, reading := range sinceReset {
-		if e.isUpdatedInPeriod(reading) && !slices.ContainsFunc(result.times, reading.UpdatedAt.Equal) {
-			result.times = append(result.times, reading.UpdatedAt)
-		}
+	if len(pastReadings) == 0 {
+		result.beforeTracking = 1
 	}
+	result.times = e.listUpdateTimes(pastReadings, sinceReset)
 	result.count = max(min(getHighestQuantity(sinceReset)-quantityAtReset, maxCounterIncrease), len(result.times))
 	return result
 }
 
-// listReadings returns a counter's plausible readings, oldest first.
-func (e evidence) listReadings(read counterReader) []Counter {
-	observations := e.logouts
-	if e.baseline != nil {
-		observations = slices.Concat([]*Observation{e.baseline}, e.logouts)
+// listUpdateTimes returns the times that each prove one activity. A reading proves none when its quantity or its
+// time has been read before, because the timestamp of one activity can differ between logouts.
+func (e evidence) listUpdateTimes(pastReadings, sinceReset []Counter) []time.Time {
+	var times []time.Time
+	knownReadings := slices.Clone(pastReadings)
+	for _, reading := range sinceReset {
+		isKnown := slices.ContainsFunc(knownReadings, func(known Counter) bool {
+			return known.Quantity == reading.Quantity || known.UpdatedAt.Equal(reading.UpdatedAt)
+		})
+		if !isKnown && e.isUpdatedInPeriod(reading) {
+			times = append(times, reading.UpdatedAt)
+		}
+		knownReadings = append(knownReadings, reading)
 	}
+	return times
+}
+
+// listReadings returns a counter's plausible readings in the order of observations, and skips a nil observation.
+func listReadings(read counterReader, observations ...*Observation) []Counter {
 	var readings []Counter
 	for _, observation := range observations {
+		if observation == nil {
+			continue
+		}
 		counter, found := read(observation)
 		if found && counter.Quantity >= 0 && !observation.isFuture(counter.UpdatedAt) {
 			readings = append(readings, counter)
@@ -72,16 +90,26 @@ func (e evidence) isUpdatedInPeriod(counter Counter) bool {
 	return counter.Quantity > 0 && e.period.Contains(counter.UpdatedAt)
 }
 
+// getHighestQuantity returns 0 for no readings.
 func getHighestQuantity(readings []Counter) int {
-	return slices.MaxFunc(readings, func(a, b Counter) int { return a.Quantity - b.Quantity }).Quantity
+	highest := 0
+	for _, reading := range readings {
+		highest = max(highest, reading.Quantity)
+	}
+	return highest
 }
 
 // newCounterTally rates activities that come from the counters which hasCounters finds in an observation.
 func (e evidence) newCounterTally(activities []Activity, hasCounters func(*Observation) bool) tally {
-	if e.baseline != nil && hasCounters(e.baseline) {
-		return tally{activities: activities, accuracy: AccuracyEstimated}
+	result := tally{
+		activities:   activities,
+		accuracy:     AccuracyLowerBound,
+		isIncomplete: !hasCounters(e.latest) || e.isStalePeriod(e.latest.PeriodID),
 	}
-	result := tally{activities: activities, accuracy: AccuracyLowerBound}
+	if e.baseline != nil && hasCounters(e.baseline) {
+		result.accuracy = AccuracyEstimated
+		return result
+	}
 	if index := slices.IndexFunc(e.logouts, hasCounters); index >= 0 {
 		result.trackedSince = e.logouts[index].getEffectiveLogout().UnixMilli()
 	}

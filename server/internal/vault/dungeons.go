@@ -60,8 +60,7 @@ func (e evidence) listKeystoneRuns() []character.KeystoneRun {
 	var runs []character.KeystoneRun
 	for _, observation := range e.logouts {
 		for _, run := range observation.KeystoneRuns {
-			isStale := run.PeriodID != 0 && run.PeriodID < e.period.ID
-			if isStale || !e.period.Contains(run.CompletedAt) || observation.isFuture(run.CompletedAt) {
+			if e.isStalePeriod(run.PeriodID) || !e.period.Contains(run.CompletedAt) || observation.isFuture(run.CompletedAt) {
 				continue
 			}
 			isKnown := slices.ContainsFunc(runs, func(known character.KeystoneRun) bool {

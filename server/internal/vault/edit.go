@@ -31,7 +31,8 @@ func (s *Service) SaveEdit(ctx context.Context, address RowAddress, weekStart ti
 	if err != nil {
 		return Status{}, err
 	}
-	if !weekStart.Equal(period.Start) {
+	editedAt := s.deps.Now()
+	if !weekStart.Equal(period.Start) || !period.Contains(editedAt) {
 		return Status{}, errWeekEnded
 	}
 	status, err := s.calculateStatus(ctx, period, subject)
@@ -41,7 +42,7 @@ func (s *Service) SaveEdit(ctx context.Context, address RowAddress, weekStart ti
 	if err := validateEdit(status.Rows.getRow(address.RowName), count); err != nil {
 		return Status{}, err
 	}
-	if err := s.deps.Store.SaveEdit(ctx, subject.Key, period.Start, address.RowName, count); err != nil {
+	if err := s.deps.Store.SaveEdit(ctx, subject.Key, editedAt, address.RowName, count); err != nil {
 		return Status{}, fmt.Errorf("save vault edit of %s: %w", subject.ID, err)
 	}
 	return s.updateWeek(ctx, period, subject)
@@ -53,7 +54,7 @@ func (s *Service) DeleteEdit(ctx context.Context, address RowAddress) (Status, e
 	if err != nil {
 		return Status{}, err
 	}
-	if err := s.deps.Store.DeleteEdit(ctx, subject.Key, period.Start, address.RowName); err != nil {
+	if err := s.deps.Store.DeleteEdits(ctx, subject.Key, period.Start, address.RowName); err != nil {
 		return Status{}, fmt.Errorf("delete vault edit of %s: %w", subject.ID, err)
 	}
 	return s.updateWeek(ctx, period, subject)

@@ -19,6 +19,8 @@ const (
 	// recentPlayDuration is how long a character is re-checked after its last logout.
 	recentPlayDuration = 2 * game.WeekDuration
 	recheckInterval    = time.Hour
+	// baselineRetryDuration is how long after the reset each run retries a baseline that lacks a document.
+	baselineRetryDuration = time.Hour
 	// detailRetention keeps the previous week's observations and edits, which completeWeek reads.
 	detailRetention = 2 * game.WeekDuration
 	jobConcurrency  = 8
@@ -27,8 +29,10 @@ const (
 // TakeBaselines refreshes the characters that have not been checked since their region's reset. What is left to do
 // follows from the stored characters, so a run after a restart continues where the last one stopped.
 func (s *Service) TakeBaselines(ctx context.Context) error {
+	now := s.deps.Now()
 	return s.refreshCharacters(ctx, func(subject character.Character, period Period) bool {
-		return subject.FetchedAt.Before(period.Start)
+		isPartial := subject.Failure != "" && subject.LastLogoutAt.Before(period.Start)
+		return subject.FetchedAt.Before(period.Start) || (isPartial && now.Sub(period.Start) < baselineRetryDuration)
 	})
 }
 

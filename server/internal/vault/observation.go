@@ -15,8 +15,11 @@ const clockSkewTolerance = time.Minute
 // Observation is what the publisher showed for one logout of a character, reduced to what the vault needs.
 type Observation struct {
 	LogoutAt time.Time `json:"-"`
-	// ObservedAt is the last time at which the publisher reported LogoutAt as the latest logout.
-	ObservedAt time.Time `json:"-"`
+	// FirstObservedAt and ObservedAt are the first and last times at which LogoutAt was the latest logout.
+	FirstObservedAt time.Time `json:"-"`
+	ObservedAt      time.Time `json:"-"`
+	// PeriodID is the period that the keystone profile reported, or 0 when it could not be read.
+	PeriodID int `json:"periodId,omitempty"`
 	// HasBossKills is false when the raid document could not be read.
 	HasBossKills bool          `json:"hasBossKills,omitempty"`
 	BossKills    []BossKill    `json:"bossKills,omitempty"`
@@ -25,7 +28,9 @@ type Observation struct {
 	// advanced is present with a zero value; an absent key was not read.
 	Dungeons   map[int]DungeonCounters `json:"dungeons,omitempty"`
 	Statistics map[int]Counter         `json:"statistics,omitempty"`
-	QuestIDs   []int                   `json:"questIds,omitempty"`
+	// HasQuests is false when the completed quests could not be read.
+	HasQuests bool  `json:"hasQuests,omitempty"`
+	QuestIDs  []int `json:"questIds,omitempty"`
 }
 
 // BossKill is the latest kill of one boss on one difficulty.
@@ -59,7 +64,9 @@ type Counter struct {
 
 // NewObservation reduces the documents of subject's last logout. It leaves out a document of an earlier logout.
 func NewObservation(subject character.Character, activity character.Activity, rules season.Vault) Observation {
-	observation := Observation{LogoutAt: subject.LastLogoutAt, ObservedAt: subject.FetchedAt}
+	observation := Observation{
+		LogoutAt: subject.LastLogoutAt, FirstObservedAt: subject.FetchedAt, ObservedAt: subject.FetchedAt,
+	}
 	// No week that contains the logout starts before this time.
 	cutoff := observation.getEffectiveLogout().Add(-game.WeekDuration)
 
@@ -69,6 +76,7 @@ func NewObservation(subject character.Character, activity character.Activity, ru
 	}
 	if isCurrent(activity.KeystoneProfile, subject) {
 		profile := activity.KeystoneProfile.Value
+		observation.PeriodID = profile.PeriodID
 		observation.addKeystoneRuns(profile.Runs, profile.PeriodID, cutoff)
 	}
 	if isCurrent(activity.KeystoneSeason, subject) {
@@ -84,7 +92,7 @@ func NewObservation(subject character.Character, activity character.Activity, ru
 		}
 	}
 	if isCurrent(activity.Quests, subject) {
-		observation.QuestIDs = activity.Quests.Value
+		observation.HasQuests, observation.QuestIDs = true, activity.Quests.Value
 	}
 	return observation
 }
@@ -93,17 +101,17 @@ func isCurrent[T any](document character.Document[T], subject character.Characte
 	return document.Found && document.LastLogoutAt.Equal(subject.LastLogoutAt)
 }
 
-// getEffectiveLogout returns LogoutAt, or ObservedAt when the publisher reported a logout in the future.
+// getEffectiveLogout returns LogoutAt, or FirstObservedAt when the publisher reported a logout in the future.
 func (o *Observation) getEffectiveLogout() time.Time {
-	if o.LogoutAt.After(o.ObservedAt) {
-		return o.ObservedAt
+	if o.LogoutAt.After(o.FirstObservedAt) {
+		return o.FirstObservedAt
 	}
 	return o.LogoutAt
 }
 
 // isFuture reports whether instant is too late to have been part of this observation.
 func (o *Observation) isFuture(instant time.Time) bool {
-	return instant.After(o.ObservedAt.Add(clockSkewTolerance))
+	return instant.After(o.FirstObservedAt.Add(clockSkewTolerance))
 }
 
 func (o *Observation) addKeystoneRuns(runs []character.KeystoneRun, periodID int, cutoff time.Time) {

@@ -25,7 +25,7 @@ func (s *Service) ObserveActivity(
 	period := s.getPeriod(ctx, subject.Region)
 	s.logUnknownKills(ctx, subject, observation, period)
 
-	if previous := period.getPrevious(); previous.Contains(observation.LogoutAt) {
+	if previous := period.getPrevious(); previous.Contains(observation.getEffectiveLogout()) {
 		if err := s.completeWeek(ctx, previous, subject); err != nil {
 			return err
 		}

@@ -2,6 +2,7 @@ package vault_test
 
 import (
 	"maps"
+	"math"
 	"slices"
 	"testing"
 	"time"
@@ -31,6 +32,11 @@ var reset = time.Date(2027, time.January, 6, 4, 0, 0, 0, time.UTC)
 // atHour returns the time that is hours after the reset. A negative value is in the previous week.
 func atHour(hours float64) time.Time {
 	return reset.Add(time.Duration(hours * float64(time.Hour)))
+}
+
+// getWeekIndex returns 0 for the week that starts at reset, and -1 for the one before it.
+func getWeekIndex(instant time.Time) int {
+	return int(math.Floor(instant.Sub(reset).Hours() / (7 * 24)))
 }
 
 type killKey struct {
@@ -132,20 +138,20 @@ func (p *player) runDelve(tier int, completedAt time.Time) {
 }
 
 func (p *player) logOut(logoutAt time.Time) {
-	week := game.GetWeek(reset, logoutAt)
+	weekIndex := getWeekIndex(logoutAt)
 	weekRuns := slices.DeleteFunc(slices.Clone(p.keystoneRuns), func(run character.KeystoneRun) bool {
-		return !week.Contains(run.CompletedAt)
+		return getWeekIndex(run.CompletedAt) != weekIndex
 	})
 	var questIDs []int
 	for questID, completedAt := range p.questTimes {
-		if week.Contains(completedAt) {
+		if getWeekIndex(completedAt) == weekIndex {
 			questIDs = append(questIDs, questID)
 		}
 	}
 	p.logoutAt = logoutAt
 	p.published = character.Activity{
 		KeystoneProfile: newDocument(logoutAt, character.KeystoneProfile{
-			PeriodID: periodID + int(week.Start.Sub(reset)/game.WeekDuration),
+			PeriodID: periodID + weekIndex,
 			Runs:     listBestRuns(weekRuns),
 		}),
 		KeystoneSeason: newDocument(logoutAt, character.KeystoneSeason{Runs: listBestRuns(p.keystoneRuns)}),
@@ -158,7 +164,11 @@ func (p *player) logOut(logoutAt time.Time) {
 
 func (p *player) poll(polledAt time.Time) {
 	subject := character.Character{LastLogoutAt: p.logoutAt, FetchedAt: polledAt}
-	p.observations[p.logoutAt] = vault.NewObservation(subject, p.published, p.rules)
+	observation := vault.NewObservation(subject, p.published, p.rules)
+	if stored, isStored := p.observations[p.logoutAt]; isStored {
+		observation.FirstObservedAt = stored.FirstObservedAt
+	}
+	p.observations[p.logoutAt] = observation
 }
 
 func (p *player) logOutAndPoll(logoutAt time.Time) {

@@ -7,7 +7,9 @@ import (
 
 // tallyRaid counts each boss killed in the period once, at its highest difficulty.
 func (e evidence) tallyRaid() tally {
-	isComplete := e.latest.HasBossKills
+	// A stale period under a logout of this week means that the documents lag behind the summary.
+	isIncomplete := !e.latest.HasBossKills || e.isStalePeriod(e.latest.PeriodID)
+	hasInvalidKill := false
 	bosses := map[int]Activity{}
 	for _, observation := range e.logouts {
 		for _, kill := range observation.BossKills {
@@ -15,7 +17,7 @@ func (e evidence) tallyRaid() tally {
 				continue
 			}
 			if observation.isFuture(kill.KilledAt) || !isKnownDifficulty(kill.Difficulty) {
-				isComplete = false
+				hasInvalidKill = true
 				continue
 			}
 			boss := Activity{
@@ -24,18 +26,18 @@ func (e evidence) tallyRaid() tally {
 				SourceID:    kill.BossID,
 				CompletedAt: kill.KilledAt.UnixMilli(),
 			}
-			if compareGrades(boss.Grade, bosses[kill.BossID].Grade) > 0 {
+			if e.period.Contains(kill.KilledAt) && compareGrades(boss.Grade, bosses[kill.BossID].Grade) > 0 {
 				bosses[kill.BossID] = boss
 			}
 		}
 	}
 
-	result := tally{activities: slices.Collect(maps.Values(bosses)), accuracy: AccuracyExact}
+	result := tally{activities: slices.Collect(maps.Values(bosses)), accuracy: AccuracyExact, isIncomplete: isIncomplete}
 	switch {
 	case !e.isSeasonKnown():
 		// "Current Season" also lists world bosses and the raids of the expansion's earlier seasons.
 		result.accuracy = AccuracyEstimated
-	case !isComplete:
+	case isIncomplete || hasInvalidKill:
 		result.accuracy = AccuracyLowerBound
 	}
 	return result

@@ -47,6 +47,7 @@ func buildRow(observed tally, editedCount int, rules season.VaultRow) Row {
 		ObservedCount: len(activities),
 		Accuracy:      observed.accuracy,
 		TrackedSince:  observed.trackedSince,
+		IsIncomplete:  observed.isIncomplete,
 		Activities:    activities,
 	}
 	if editedCount > row.Count {

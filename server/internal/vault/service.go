@@ -11,12 +11,9 @@ import (
 	"ninefold/server/internal/season"
 )
 
-// historyDuration covers the past weeks that Status.History lists.
-const historyDuration = 4 * game.WeekDuration
-
 // Record is what is stored about one character for one week.
 type Record struct {
-	// Observations holds those that were confirmed at or after the start of the week.
+	// Observations holds those that were confirmed at or after the start of the week, and the newest one before them.
 	Observations []Observation
 	Edits        Edits
 	// History is ordered oldest first.
@@ -25,13 +22,15 @@ type Record struct {
 
 // Store keeps observations, edits and weekly slot counts by character key.
 type Store interface {
-	// ListRecords omits a key with no data. History covers [historyStart, weekStart).
-	ListRecords(ctx context.Context, keys []int64, weekStart, historyStart time.Time) (map[int64]Record, error)
+	// ListRecords omits a key with no data. Edits are those made in week, and History covers [historyStart, week.Start).
+	ListRecords(ctx context.Context, keys []int64, week game.Week, historyStart time.Time) (map[int64]Record, error)
 	// SaveObservation updates an earlier observation of the same logout, and keeps the parts that this one lacks.
 	SaveObservation(ctx context.Context, key int64, observation Observation) error
 	DeleteObservations(ctx context.Context, key int64) error
-	SaveEdit(ctx context.Context, key int64, weekStart time.Time, rowName RowName, count int) error
-	DeleteEdit(ctx context.Context, key int64, weekStart time.Time, rowName RowName) error
+	// SaveEdit stores an edit by its time rather than its week, so that it survives a change of the reset time.
+	SaveEdit(ctx context.Context, key int64, editedAt time.Time, rowName RowName, count int) error
+	// DeleteEdits deletes the edits of a row that were made at or after since.
+	DeleteEdits(ctx context.Context, key int64, since time.Time, rowName RowName) error
 	SaveSlotCount(ctx context.Context, key int64, weekStart time.Time, slotCount int) error
 	// RaiseSlotCount is SaveSlotCount, except that it keeps a higher stored count.
 	RaiseSlotCount(ctx context.Context, key int64, weekStart time.Time, slotCount int) error
@@ -86,7 +85,7 @@ func (s *Service) GetStatuses(
 // ListWeekRuns returns each keystone run that any refresh of subject has shown for this week.
 func (s *Service) ListWeekRuns(ctx context.Context, subject character.Character) ([]character.KeystoneRun, error) {
 	period := s.getPeriod(ctx, subject.Region)
-	records, err := s.deps.Store.ListRecords(ctx, []int64{subject.Key}, period.Start, period.Start)
+	records, err := s.deps.Store.ListRecords(ctx, []int64{subject.Key}, period.Week, period.Start)
 	if err != nil {
 		return nil, fmt.Errorf("list vault records of %s: %w", subject.ID, err)
 	}
@@ -105,7 +104,7 @@ func (s *Service) calculateStatuses(
 	for index, subject := range subjects {
 		keys[index] = subject.Key
 	}
-	records, err := s.deps.Store.ListRecords(ctx, keys, period.Start, period.Start.Add(-historyDuration))
+	records, err := s.deps.Store.ListRecords(ctx, keys, period.Week, getHistoryStart(period.Week))
 	if err != nil {
 		return nil, fmt.Errorf("list vault records: %w", err)
 	}
@@ -114,14 +113,9 @@ func (s *Service) calculateStatuses(
 		record := records[subject.Key]
 		status := Calculate(record.Observations, record.Edits, period, s.deps.Season.Vault)
 		status.CharacterID = subject.ID
-		for _, week := range record.History {
-			// A week stored under the default schedule does not line up with the publisher's, if the two differ.
-			if (status.WeekStart-week.WeekStart)%game.WeekDuration.Milliseconds() == 0 {
-				status.History = append(status.History, week)
-			}
-		}
+		status.History = alignHistory(record.History, period.Week)
 		if status.LastLogoutAt == 0 && !subject.LastLogoutAt.IsZero() {
-			// No refresh has run since the reset, so the record has no observation.
+			// The observations of a character that is no longer refreshed expire.
 			status.LastLogoutAt = subject.LastLogoutAt.UnixMilli()
 		}
 		statuses[subject.Key] = status

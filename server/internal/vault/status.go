@@ -70,6 +70,7 @@ type Row struct {
 	RemainingCount int        `json:"remainingCount"`
 	Accuracy       Accuracy   `json:"accuracy"`
 	TrackedSince   int64      `json:"trackedSince,omitempty"`
+	IsIncomplete   bool       `json:"isIncomplete,omitempty"`
 	Slots          []Slot     `json:"slots"`
 	Activities     []Activity `json:"activities"`
 }

@@ -4,27 +4,34 @@ import "slices"
 
 // tallyWorld counts the period's delves, Prey hunts and weekly quests.
 func (e evidence) tallyWorld() tally {
-	return e.newCounterTally(slices.Concat(e.listDelves(), e.listQuests()), func(observation *Observation) bool {
+	result := e.newCounterTally(slices.Concat(e.listDelves(), e.listQuests()), func(observation *Observation) bool {
 		return len(observation.Statistics) > 0
 	})
+	result.isIncomplete = result.isIncomplete || (!e.latest.HasQuests && len(listQuestIDs(e.rules)) > 0)
+	return result
 }
 
+// listDelves leaves out a delve from before tracking began if it may have been run below the maximum level.
 func (e evidence) listDelves() []Activity {
 	var delves []Activity
-	countBeforeReset := 0
+	tierCountBeforeReset := 0
 	for index, statisticIDs := range e.rules.Delves.TierStatisticIDs {
-		var tier increase
+		tier := index + 1
+		count, countBeforeReset := 0, 0
 		for _, statisticID := range statisticIDs {
 			measured := e.measureStatistic(statisticID)
-			tier.count = max(tier.count, measured.count)
-			tier.beforeReset = max(tier.beforeReset, measured.beforeReset)
+			if tier <= e.rules.Delves.MaxLevelingTier {
+				measured.count -= measured.beforeTracking
+			}
+			count, countBeforeReset = max(count, measured.count), max(countBeforeReset, measured.beforeReset)
 		}
-		delves = appendRepeated(delves, Activity{Grade: Grade{Level: index + 1}, Kind: KindDelve}, tier.count)
-		countBeforeReset += tier.beforeReset
+		delves = appendRepeated(delves, Activity{Grade: Grade{Level: tier}, Kind: KindDelve}, count)
+		tierCountBeforeReset += countBeforeReset
 	}
 	// The total includes the delves of every tier counter, so only its excess is new. Its tier is unknown.
 	total := e.measureStatistic(e.rules.Delves.TotalStatisticID)
-	return appendRepeated(delves, Activity{Kind: KindDelve}, total.count-len(delves)-countBeforeReset)
+	excess := total.count - total.beforeTracking - len(delves) - max(tierCountBeforeReset-total.beforeReset, 0)
+	return appendRepeated(delves, Activity{Kind: KindDelve}, excess)
 }
 
 func (e evidence) measureStatistic(statisticID int) increase {
@@ -32,27 +39,4 @@ func (e evidence) measureStatistic(statisticID int) increase {
 		counter, found := observation.Statistics[statisticID]
 		return counter, found
 	})
-}
-
-// listQuests needs no baseline: the game clears these quests at the reset, so a later logout shows only new ones.
-func (e evidence) listQuests() []Activity {
-	isCompleted := func(questID int) bool {
-		return slices.ContainsFunc(e.logouts, func(observation *Observation) bool {
-			return slices.Contains(observation.QuestIDs, questID)
-		})
-	}
-	var quests []Activity
-	for _, group := range e.rules.PreyHunts {
-		for _, questID := range group.QuestIDs {
-			if isCompleted(questID) {
-				quests = append(quests, Activity{Grade: Grade{Level: group.Tier}, Kind: KindPrey})
-			}
-		}
-	}
-	for _, group := range e.rules.WeeklyQuests {
-		if slices.ContainsFunc(group.QuestIDs, isCompleted) {
-			quests = append(quests, Activity{Grade: Grade{Level: group.Tier}, Kind: KindWeeklyQuest})
-		}
-	}
-	return quests
 }

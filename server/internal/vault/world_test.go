@@ -136,3 +136,34 @@ func TestCalculate_IgnoresQuestsOfLastWeeksLogout(t *testing.T) {
 
 	assert.Equal(t, 0, p.calculate(nil).WorldActivities)
 }
+
+func TestCalculate_CountsRepeatedHuntOnceAnotherShowsThatListWasCleared(t *testing.T) {
+	p := newVeteran(loadRules(t))
+	p.questTimes[91211], p.questTimes[91213] = atHour(-3), atHour(-2)
+	p.logOut(atHour(-1))
+	p.poll(atHour(0.1))
+	p.questTimes[91211] = atHour(1)
+	p.logOutAndPoll(atHour(2))
+
+	assert.Equal(t, 1, p.calculate(nil).WorldActivities)
+}
+
+func TestCalculate_CountsWeeklyQuestThatWasAlsoCompletedLastWeek(t *testing.T) {
+	p := newVeteran(loadRules(t))
+	p.questTimes[89507] = atHour(-2)
+	p.logOut(atHour(-1))
+	p.poll(atHour(0.1))
+	p.questTimes[89507] = atHour(1)
+	p.logOutAndPoll(atHour(2))
+
+	assert.Equal(t, 1, p.calculate(nil).WorldActivities)
+}
+
+func TestCalculate_CountsLowTierDelveOfCharacterSeenAtMaximumLevelLastWeek(t *testing.T) {
+	p := newVeteran(loadRules(t))
+	p.poll(atHour(-20))
+	p.runDelve(1, atHour(1))
+	p.logOutAndPoll(atHour(2))
+
+	assert.Equal(t, 1, p.calculate(nil).WorldActivities)
+}
