@@ -1,6 +1,7 @@
 import { expect, test } from './support';
 
 const MINUTE_MS = 60_000;
+const SATURDAY = Date.parse('2027-01-09T12:00:00Z');
 const EU_RESET = Date.parse('2027-01-13T04:00:00Z');
 
 async function openCharacterVault({ app, page }) {
@@ -36,7 +37,9 @@ test('an edited count outlives a restart until it is undone', async ({ app, page
     await expect(page.getByText('5 of 9 slots unlocked')).toBeVisible();
 });
 
-test('the reminder is scheduled with the empty slots of each character', async ({ app, page }) => {
+test('the reminder is scheduled with the empty slots of each character', async ({ app, control, page }) => {
+    await control('clock', { now: SATURDAY });
+    await page.clock.setFixedTime(SATURDAY);
     await app.signIn('Spec account');
 
     await page.getByRole('button', { name: 'Vault reminder, off' }).click();
@@ -44,7 +47,9 @@ test('the reminder is scheduled with the empty slots of each character', async (
 
     await expect
         .poll(() => app.callService('notifications', 'getScheduled'))
-        .toMatchObject([{ body: expect.stringMatching(/^Empty slots: Emberlyn \(\d\), Thornhide \(\d\)$/) }]);
+        .toContainEqual(
+            expect.objectContaining({ body: expect.stringMatching(/^Empty slots: Emberlyn \(\d\), Thornhide \(\d\)$/) })
+        );
 });
 
 test.describe('in EU', () => {

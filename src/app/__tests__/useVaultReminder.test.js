@@ -6,6 +6,17 @@ import { removeSession } from 'stores/session';
 
 const buildRoster = (counts) => buildVaultRoster([buildVaultCharacter('Emberlyn', counts)]);
 
+const getNextReminder = (notifications) =>
+    [...notifications.getScheduled()].sort((a, b) => a.timestamp - b.timestamp)[0];
+
+function createDeferred() {
+    const deferred = {};
+    deferred.promise = new Promise((resolve) => {
+        deferred.resolve = resolve;
+    });
+    return deferred;
+}
+
 async function enableReminder(services = createStandInServices({ locale: 'en-GB' })) {
     const { server } = await renderApp({
         services,
@@ -14,7 +25,7 @@ async function enableReminder(services = createStandInServices({ locale: 'en-GB'
     });
     fireEvent.press(await screen.findByRole('button', { name: 'Vault reminder, off' }));
     fireEvent(await screen.findByLabelText('Remind me before the reset'), 'valueChange', true);
-    await waitFor(() => expect(services.notifications.getScheduled()).toHaveLength(1));
+    await waitFor(() => expect(services.notifications.getScheduled()).toHaveLength(3));
     return { server, services, notifications: services.notifications };
 }
 
@@ -24,11 +35,35 @@ afterEach(() => jest.useRealTimers());
 test('schedules a reminder that names the characters with empty slots', async () => {
     const { notifications } = await enableReminder();
 
-    expect(notifications.getScheduled()[0]).toMatchObject({
+    expect(getNextReminder(notifications)).toMatchObject({
         title: 'The vault resets in 12 hours',
         body: 'Empty slots: Emberlyn (4)',
         timestamp: Date.parse('2027-01-12T16:00:00Z')
     });
+});
+
+test("schedules next week's reminder too, so that it arrives without the app being opened", async () => {
+    const { notifications } = await enableReminder();
+
+    expect(notifications.getScheduled()).toContainEqual(
+        expect.objectContaining({
+            body: 'Check for empty slots: Emberlyn',
+            timestamp: Date.parse('2027-01-19T16:00:00Z')
+        })
+    );
+});
+
+test('schedules the reminders once the permission is granted on a platform that refuses them before', async () => {
+    const services = createStandInServices({ locale: 'en-GB' });
+    const { schedule, requestPermission, getPermission } = services.notifications;
+    const refusal = createDeferred();
+    services.notifications.schedule = async (reminder) =>
+        (await getPermission()) === 'granted' ? schedule(reminder) : refusal.resolve();
+    services.notifications.requestPermission = () => refusal.promise.then(requestPermission);
+
+    const { notifications } = await enableReminder(services);
+
+    expect(getNextReminder(notifications).body).toBe('Empty slots: Emberlyn (4)');
 });
 
 test('asks for the notification permission when turned on', async () => {
@@ -51,9 +86,7 @@ test('moves the reminder to the chosen hour', async () => {
 
     fireEvent.press(screen.getByRole('radio', { name: '3h' }));
 
-    await waitFor(() =>
-        expect(notifications.getScheduled()).toMatchObject([{ timestamp: Date.parse('2027-01-13T01:00:00Z') }])
-    );
+    await waitFor(() => expect(getNextReminder(notifications).timestamp).toBe(Date.parse('2027-01-13T01:00:00Z')));
 });
 
 test('reschedules with the current text after a refresh', async () => {
@@ -62,7 +95,7 @@ test('reschedules with the current text after a refresh', async () => {
     server.routes['GET /characters'] = buildRoster({ raid: 6, dungeons: 8 });
     act(() => server.sendEvent('roster', { region: 'eu' }));
 
-    await waitFor(() => expect(notifications.getScheduled()).toMatchObject([{ body: 'Empty slots: Emberlyn (3)' }]));
+    await waitFor(() => expect(getNextReminder(notifications).body).toBe('Empty slots: Emberlyn (3)'));
 });
 
 test('cancels the reminder when turned off', async () => {
@@ -77,6 +110,20 @@ test('cancels the reminder at sign-out', async () => {
     const { services, notifications } = await enableReminder();
 
     await act(() => removeSession(services.secureStorage));
+
+    await waitFor(() => expect(notifications.getScheduled()).toEqual([]));
+});
+
+test('cancels a reminder that is still being scheduled at sign-out', async () => {
+    const { services, notifications } = await enableReminder();
+    const { schedule } = notifications;
+    const platformDelay = createDeferred();
+    notifications.schedule = jest.fn((reminder) => platformDelay.promise.then(() => schedule(reminder)));
+    fireEvent.press(screen.getByRole('radio', { name: '3h' }));
+    await waitFor(() => expect(notifications.schedule).toHaveBeenCalled());
+
+    await act(() => removeSession(services.secureStorage));
+    await act(async () => platformDelay.resolve());
 
     await waitFor(() => expect(notifications.getScheduled()).toEqual([]));
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCharacters } from 'api/characters';
 import { colors, spacing } from 'assets/theme';
 import { MINUTE_MS } from 'domain/time';
-import { planReminder, REMINDER_LEAD_HOURS } from 'domain/vaultReminder';
+import { planReminders, REMINDER_LEAD_HOURS } from 'domain/vaultReminder';
 import { useServices } from 'stores/services';
 import { useVaultSettingsStore } from 'stores/vaultSettings';
 import { Banner } from 'ui/components/Banner';
@@ -73,7 +73,7 @@ function ReminderPreview({ leadHours }) {
     const { t } = useTranslation();
     const { formatWeekday, formatDateTime } = useFormat();
     const now = useNow(MINUTE_MS);
-    const plan = planReminder(useCharacters().data?.characters ?? [], leadHours, now);
+    const [plan] = planReminders(useCharacters().data?.characters ?? [], leadHours, now);
     if (!plan) {
         return <Text color={colors.textSecondary}>{t('vault.reminder.nothingToRemind')}</Text>;
     }

@@ -47,17 +47,18 @@ export function formatRowCount(t, rowName, { count, accuracy }) {
  * @param {import('domain/vaultReminder').ReminderPlan} plan
  * @param {number} leadHours
  */
-export function formatReminder(t, { characters }, leadHours) {
-    const names = characters
+export function formatReminder(t, { characters, isCurrentWeek }, leadHours) {
+    const firstNames = characters
         .slice(0, MAX_REMINDER_NAME_COUNT)
-        .map(({ name, emptySlotCount }) => t('vault.reminder.character', { name, count: emptySlotCount }))
+        .map(({ name, emptySlotCount }) =>
+            isCurrentWeek ? t('vault.reminder.character', { name, count: emptySlotCount }) : name
+        )
         .join(', ');
     const unnamedCount = characters.length - MAX_REMINDER_NAME_COUNT;
+    const names =
+        unnamedCount > 0 ? t('vault.reminder.namesWithMore', { names: firstNames, count: unnamedCount }) : firstNames;
     return {
         title: t('vault.reminder.notificationTitle', { count: leadHours }),
-        body: t(unnamedCount > 0 ? 'vault.reminder.bodyWithMore' : 'vault.reminder.body', {
-            names,
-            count: unnamedCount
-        })
+        body: t(isCurrentWeek ? 'vault.reminder.body' : 'vault.reminder.laterWeekBody', { names })
     };
 }

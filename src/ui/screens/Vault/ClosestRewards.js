@@ -32,7 +32,7 @@ export function ClosestRewards({ characters, onOpenCharacter }) {
         <View style={sectionStyles.section}>
             <SectionTitle
                 title={t('vault.closest.title')}
-                actionLabel={t(isExpanded ? 'vault.closest.showLess' : 'vault.closest.showMore')}
+                actionLabel={t(isExpanded ? 'vault.showLess' : 'vault.closest.showMore')}
                 onAction={rewards.length > COLLAPSED_ROW_COUNT ? () => setIsExpanded(!isExpanded) : undefined}
             />
             <View>

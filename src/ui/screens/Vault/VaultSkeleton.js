@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionTitle } from 'ui/components/SectionTitle';
 import { SkeletonRows } from 'ui/components/SkeletonRows';
+import { BoardHeader, BoardSkeletonRows } from './BoardRows';
 import { sectionStyles } from './styles';
-import { VaultBoard } from './VaultBoard';
 
 /** The Vault tab's shape while the roster loads. */
 export function VaultSkeleton() {
@@ -14,7 +14,10 @@ export function VaultSkeleton() {
                 <SectionTitle title={t('vault.closest.title')} />
                 <SkeletonRows count={3} />
             </View>
-            <VaultBoard characters={[]} loadingCount={4} />
+            <View>
+                <BoardHeader />
+                <BoardSkeletonRows count={4} />
+            </View>
         </>
     );
 }

@@ -1,12 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, withAlpha } from 'assets/theme';
 import { getWaitingSlotCount } from 'domain/vault';
+import { Button } from 'ui/components/Button';
 import { Card } from 'ui/components/Card';
 import { Glyph } from 'ui/primitives/Glyph';
 import { Text } from 'ui/primitives/Text';
 import { getClassColor } from 'ui/widgets/classAppearance';
 import { sectionStyles } from './styles';
+
+const COLLAPSED_CHIP_COUNT = 12;
 
 /**
  * The characters that earned a reward last week and have not been played since.
@@ -15,6 +19,7 @@ import { sectionStyles } from './styles';
  */
 export function WaitingRewards({ characters }) {
     const { t } = useTranslation();
+    const [isExpanded, setIsExpanded] = useState(false);
     const rewarded = characters.filter(({ vault }) => getWaitingSlotCount(vault) > 0);
     if (rewarded.length === 0) {
         return null;
@@ -33,10 +38,17 @@ export function WaitingRewards({ characters }) {
                 </View>
             </View>
             <View style={styles.chips}>
-                {rewarded.map((character) => (
+                {(isExpanded ? rewarded : rewarded.slice(0, COLLAPSED_CHIP_COUNT)).map((character) => (
                     <RewardChip key={character.id} character={character} />
                 ))}
             </View>
+            {rewarded.length > COLLAPSED_CHIP_COUNT && (
+                <Button
+                    variant='text'
+                    label={t(isExpanded ? 'vault.showLess' : 'vault.waiting.showAll', { count: rewarded.length })}
+                    onPress={() => setIsExpanded(!isExpanded)}
+                />
+            )}
         </Card>
     );
 }

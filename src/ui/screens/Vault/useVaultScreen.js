@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useCharacters } from 'api/characters';
 import { useWeek } from 'api/gamedata';
 import { sortCharacters } from 'domain/roster';
@@ -23,6 +24,10 @@ export function useVaultScreen() {
     const sortOrder = useVaultSettingsStore((settings) => settings.sortOrder);
     const roster = rosterQuery.data;
     const characters = sortCharacters(getCountedCharacters(roster?.characters ?? []), sortOrder);
+    const openCharacter = useCallback(
+        (character) => navigation.navigate('Character', { characterId: character.id, tab: 'vault' }),
+        [navigation]
+    );
 
     return {
         isGuest: useSession() === null,
@@ -35,6 +40,6 @@ export function useVaultScreen() {
         setSortOrder: (value) => useVaultSettingsStore.save({ sortOrder: value }),
         isRefreshing,
         refresh,
-        openCharacter: (character) => navigation.navigate('Character', { characterId: character.id, tab: 'vault' })
+        openCharacter
     };
 }

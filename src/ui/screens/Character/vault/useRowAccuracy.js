@@ -15,7 +15,10 @@ const APPEARANCES = {
 
 /** Returns the keys under vault.accuracy and vault.explanations that fit why a row has its accuracy. */
 function getTextKeys(vault, rowName) {
-    const { accuracy, trackedSince } = vault.rows[rowName];
+    const { accuracy, trackedSince, isIncomplete } = vault.rows[rowName];
+    if (isIncomplete && accuracy !== 'edited') {
+        return ['incomplete', 'incomplete'];
+    }
     if (accuracy === 'lowerBound' && trackedSince) {
         return ['trackedSince', 'lowerBound'];
     }

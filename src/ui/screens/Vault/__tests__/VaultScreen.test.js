@@ -12,6 +12,9 @@ function renderVault(characters, routes) {
     });
 }
 
+const buildLargeRoster = (options) =>
+    Array.from({ length: 120 }, (_, index) => buildVaultCharacter(`Alt${index}`, options));
+
 const listBoardNames = () =>
     screen
         .getAllByRole('button', { name: /World \d of 3$/ })
@@ -56,6 +59,24 @@ test('sorts the board by the chosen order', async () => {
     fireEvent.press(await screen.findByRole('radio', { name: 'Most slots' }));
 
     expect(listBoardNames()).toEqual(['Thornhide', 'Emberlyn']);
+});
+
+test('renders only the first rows of a board of 120 characters', async () => {
+    await renderVault(buildLargeRoster());
+
+    await screen.findByText(/^0 of 1080 slots/);
+
+    expect(listBoardNames()).toHaveLength(10);
+});
+
+test("names all of last week's 120 rewards only on request", async () => {
+    jest.useFakeTimers({ now: Date.parse('2027-01-13T12:00:00Z'), advanceTimers: true });
+    await renderVault(buildLargeRoster({ raid: 2, weekStart: Date.parse('2027-01-06T04:00:00Z') }));
+    expect(await screen.findAllByLabelText(/1 slot last week$/)).toHaveLength(12);
+
+    fireEvent.press(screen.getByText('Show all 120'));
+
+    expect(screen.getAllByLabelText(/1 slot last week$/)).toHaveLength(120);
 });
 
 test('explains an account without a character at the level cap', async () => {

@@ -65,6 +65,12 @@ test('says since when a lower bound has been tracked', async () => {
     expect(await screen.findByText(/tracked since Friday/i)).toBeOnTheScreen();
 });
 
+test('says when an estimate lacks the last session', async () => {
+    await renderVaultTab(buildCharacterWithRow('world', 1, { accuracy: 'estimated', isIncomplete: true }));
+
+    expect(await screen.findByText('Last session not loaded yet')).toBeOnTheScreen();
+});
+
 test('explains a character below the level cap', async () => {
     await renderVaultTab({ ...buildVaultCharacter('Sprout'), level: 34, vault: null });
 

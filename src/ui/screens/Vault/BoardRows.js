@@ -1,38 +1,29 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from 'assets/theme';
 import { countUnlockedSlots, SLOTS_PER_ROW, VAULT_ROW_NAMES } from 'domain/vault';
-import { Card } from 'ui/components/Card';
+import { CardRow } from 'ui/components/CardRow';
 import { SectionTitle } from 'ui/components/SectionTitle';
 import { Skeleton } from 'ui/components/Skeleton';
 import { Text } from 'ui/primitives/Text';
-import { Touchable } from 'ui/primitives/Touchable';
 import { getClassColor } from 'ui/widgets/classAppearance';
 import { UnlockGlow } from 'ui/widgets/UnlockGlow';
 import { sectionStyles } from './styles';
 
 const CELL_RADIUS = radii.sm - 2;
 const MAX_CELL_FONT_SCALE = 1.15;
+const MAX_SKELETON_ROW_COUNT = 4;
 const LOCKED_SLOTS = Array.from({ length: SLOTS_PER_ROW }, () => ({ isUnlocked: false }));
 
-/**
- * One line of nine slots for each character, then a skeleton line for each one that is still loading.
- *
- * @param {object} props
- * @param {import('api/characters').Character[]} props.characters
- * @param {number} props.loadingCount
- * @param {(character: import('api/characters').Character) => void} [props.onOpenCharacter]
- */
-export function VaultBoard({ characters, loadingCount, onOpenCharacter }) {
+/** The board's title and its first row, which names the columns. */
+export function BoardHeader() {
     const { t } = useTranslation();
-    const hasNamesake = (character) =>
-        characters.some(({ id, name }) => name === character.name && id !== character.id);
-
     return (
         <View style={sectionStyles.section}>
             <SectionTitle title={t('vault.board.title')} />
-            <Card padded={false} style={styles.card}>
-                <View aria-hidden style={styles.header}>
+            <View aria-hidden>
+                <CardRow isFirst style={[styles.line, styles.header]}>
                     <View style={styles.name} />
                     {VAULT_ROW_NAMES.map((rowName) => (
                         <View key={rowName} style={styles.group}>
@@ -41,36 +32,41 @@ export function VaultBoard({ characters, loadingCount, onOpenCharacter }) {
                             </Text>
                         </View>
                     ))}
-                </View>
-                {characters.map((character) => (
-                    <CharacterLine
-                        key={character.id}
-                        character={character}
-                        showsRealm={hasNamesake(character)}
-                        onPress={() => onOpenCharacter(character)}
-                    />
-                ))}
-                {Array.from({ length: loadingCount }, (_, index) => (
-                    <View key={index} style={styles.line}>
-                        <View style={styles.name}>
-                            <Skeleton width='80%' />
-                        </View>
-                        {VAULT_ROW_NAMES.map((rowName) => (
-                            <SlotCells key={rowName} slots={LOCKED_SLOTS} color={colors[rowName]} />
-                        ))}
-                    </View>
-                ))}
-            </Card>
-            {characters.length > 0 && (
-                <Text variant='caption' color={colors.textSecondary}>
-                    {t('vault.board.legend')}
-                </Text>
-            )}
+                </CardRow>
+            </View>
         </View>
     );
 }
 
-function CharacterLine({ character, showsRealm, onPress }) {
+/**
+ * The board's last rows, for characters that are still loading.
+ *
+ * @param {{count: number}} props At most MAX_SKELETON_ROW_COUNT are shown.
+ */
+export function BoardSkeletonRows({ count }) {
+    const rowCount = Math.min(count, MAX_SKELETON_ROW_COUNT);
+    return Array.from({ length: rowCount }, (_, index) => (
+        <CardRow key={index} isLast={index === rowCount - 1} style={styles.line}>
+            <View style={styles.name}>
+                <Skeleton width='80%' />
+            </View>
+            {VAULT_ROW_NAMES.map((rowName) => (
+                <SlotCells key={rowName} slots={LOCKED_SLOTS} color={colors[rowName]} />
+            ))}
+        </CardRow>
+    ));
+}
+
+/**
+ * One character's nine slots.
+ *
+ * @param {object} props
+ * @param {import('api/characters').Character} props.character
+ * @param {boolean} props.showsRealm
+ * @param {boolean} props.isLast
+ * @param {(character: import('api/characters').Character) => void} props.onOpen
+ */
+export const BoardRow = memo(function BoardRow({ character, showsRealm, isLast, onOpen }) {
     const { t } = useTranslation();
     const { rows } = character.vault;
     const describeRow = (rowName) =>
@@ -82,7 +78,7 @@ function CharacterLine({ character, showsRealm, onPress }) {
     const label = [character.name, character.realmName, ...VAULT_ROW_NAMES.map(describeRow)].join(', ');
 
     return (
-        <Touchable label={label} onPress={onPress} style={styles.line}>
+        <CardRow label={label} isLast={isLast} onPress={() => onOpen(character)} style={styles.line}>
             <View style={styles.name}>
                 <Text
                     weight='semibold'
@@ -101,9 +97,9 @@ function CharacterLine({ character, showsRealm, onPress }) {
             {VAULT_ROW_NAMES.map((rowName) => (
                 <SlotCells key={rowName} slots={rows[rowName].slots} color={colors[rowName]} />
             ))}
-        </Touchable>
+        </CardRow>
     );
-}
+});
 
 function SlotCells({ slots, color }) {
     const { t } = useTranslation();
@@ -131,16 +127,8 @@ function SlotCells({ slots, color }) {
 }
 
 const styles = StyleSheet.create({
-    card: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
-    header: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
-    line: {
-        minHeight: sizes.touchTarget + 2,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.sm,
-        borderTopWidth: 1,
-        borderColor: colors.border
-    },
+    line: { minHeight: sizes.touchTarget + 2, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 0 },
+    header: { minHeight: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },
     name: { flex: 1.2, marginRight: -spacing.xs },
     nameText: { fontSize: 14 },
     group: { flex: 1, flexDirection: 'row', justifyContent: 'center', gap: 2 },
