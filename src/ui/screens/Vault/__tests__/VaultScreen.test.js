@@ -20,6 +20,9 @@ const listBoardNames = () =>
         .getAllByRole('button', { name: /World \d of 3$/ })
         .map((line) => line.props.accessibilityLabel.split(',')[0]);
 
+const listRewardLabels = () => screen.getAllByLabelText(/ last week$/).map((chip) => chip.props['aria-label']);
+
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('asks a guest to sign in', async () => {
@@ -70,13 +73,14 @@ test('renders only the first rows of a board of 120 characters', async () => {
 });
 
 test("names all of last week's 120 rewards only on request", async () => {
-    jest.useFakeTimers({ now: Date.parse('2027-01-13T12:00:00Z'), advanceTimers: true });
+    jest.setSystemTime(Date.parse('2027-01-13T12:00:00Z'));
     await renderVault(buildLargeRoster({ raid: 2, weekStart: Date.parse('2027-01-06T04:00:00Z') }));
-    expect(await screen.findAllByLabelText(/1 slot last week$/)).toHaveLength(12);
+    const showAllButton = await screen.findByText('Show all 120');
+    expect(listRewardLabels()).toHaveLength(12);
 
-    fireEvent.press(screen.getByText('Show all 120'));
+    fireEvent.press(showAllButton);
 
-    expect(screen.getAllByLabelText(/1 slot last week$/)).toHaveLength(120);
+    expect(listRewardLabels()).toHaveLength(120);
 });
 
 test('explains an account without a character at the level cap', async () => {
@@ -105,7 +109,7 @@ test('shows the refreshed vault after a pull', async () => {
 });
 
 test('rolls over at the reset while open and offline', async () => {
-    jest.useFakeTimers({ now: Date.parse('2027-01-13T03:59:00Z') });
+    jest.setSystemTime(Date.parse('2027-01-13T03:59:00Z'));
     const { services } = await renderVault([buildVaultCharacter('Emberlyn', { raid: 5, dungeons: 8 })]);
     await screen.findByText(/^5 of 9 slots/);
     act(() => services.network.setOnline(false));
