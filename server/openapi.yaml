@@ -1770,6 +1770,9 @@ components:
           type: integer
           format: int64
           description: Without a baseline, the logout from which this row's counters are followed.
+        isIncomplete:
+          type: boolean
+          description: A document of the latest logout could not be read, so the row may lack that session.
         slots:
           type: array
           minItems: 3

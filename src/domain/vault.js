@@ -122,7 +122,7 @@ export function getVaultTotals(characters) {
  * @param {number} [weeksAgo]
  * @returns {number | null}
  */
-export function getPastSlotCount(vault, weeksAgo = 1) {
+function getPastSlotCount(vault, weeksAgo = 1) {
     const weekStart = vault.weekStart - weeksAgo * getWeekDuration(vault);
     return vault.history.find((week) => week.weekStart === weekStart)?.slotsUnlocked ?? null;
 }
