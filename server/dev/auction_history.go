@@ -5,8 +5,6 @@ import (
 	"fmt"
 	"time"
 
-	"golang.org/x/sync/errgroup"
-
 	"ninefold/server/dev/standin"
 	"ninefold/server/internal/application"
 	"ninefold/server/internal/auction"
@@ -17,25 +15,39 @@ import (
 // seededHistoryStep leaves out every other interval, which halves the work and still draws a daily cycle.
 const seededHistoryStep = 2 * auction.HistoryInterval
 
-// seedAuctionHistory gives each region's default markets two weeks of prices. That takes seconds, so an end-to-end
-// test asks for one region through /control/auctions/history.
+// seededMarket is a market with the stand-in's lists that it consists of.
+type seededMarket struct {
+	auction.MarketState
+	paths []string
+}
+
+// seedAuctionHistory gives each region's default markets two weeks of prices. That takes seconds, so it runs in the
+// background, and an end-to-end test asks for one region through /control/auctions/history.
 func seedAuctionHistory(ctx context.Context, publisher *standin.Server, app *application.Application) error {
 	standin.HandleControl(publisher, "/auctions/history", func(input struct{ Region game.Region }) (any, error) {
-		return nil, seedRegionAuctionHistory(ctx, publisher, app, input.Region)
+		markets, err := trackDefaultMarkets(ctx, app, input.Region)
+		if err != nil {
+			return nil, err
+		}
+		return nil, storePastSnapshots(ctx, publisher, app, markets)
 	})
 	if *isTemporary {
 		return nil
 	}
-	group, ctx := errgroup.WithContext(ctx)
 	for _, region := range app.Config.Regions {
-		group.Go(func() error { return seedRegionAuctionHistory(ctx, publisher, app, region) })
+		// This reads where each history ends before the first ingestion moves that to the present.
+		markets, err := trackDefaultMarkets(ctx, app, region)
+		if err != nil {
+			return err
+		}
+		app.Tasks.Go(ctx, "seed auction history", func(ctx context.Context) error {
+			return storePastSnapshots(ctx, publisher, app, markets)
+		})
 	}
-	return group.Wait()
+	return nil
 }
 
-func seedRegionAuctionHistory(
-	ctx context.Context, publisher *standin.Server, app *application.Application, region game.Region,
-) error {
+func trackDefaultMarkets(ctx context.Context, app *application.Application, region game.Region) ([]seededMarket, error) {
 	realmID := standin.Realms[0].ID
 	pathsByMarket := map[auction.Market][]string{
 		{Region: region, Kind: auction.KindCommodities}: {standin.CommoditiesPath},
@@ -50,19 +62,27 @@ func seedRegionAuctionHistory(
 		}
 	}
 
-	store := postgres.NewAuctionMarketStore(app.Pool)
+	var markets []seededMarket
 	for market, paths := range pathsByMarket {
-		state, err := store.TrackMarket(ctx, market, app.Now())
+		state, err := postgres.NewAuctionMarketStore(app.Pool).TrackMarket(ctx, market, app.Now())
 		if err != nil {
-			return err
+			return nil, err
 		}
+		markets = append(markets, seededMarket{MarketState: state, paths: paths})
+	}
+	return markets, nil
+}
+
+func storePastSnapshots(ctx context.Context, publisher *standin.Server, app *application.Application, markets []seededMarket) error {
+	store := postgres.NewAuctionMarketStore(app.Pool)
+	for _, market := range markets {
 		// The last step stores the current snapshot, so the market ends as an ingestion would leave it.
 		for age := auction.HistoryDuration; age >= 0; age -= seededHistoryStep {
 			takenAt := standin.GetSnapshotTime(app.Now().Add(-age))
-			if !state.SnapshotAt.Before(takenAt) {
+			if !market.SnapshotAt.Before(takenAt) {
 				continue
 			}
-			if err := store.ReplacePrices(ctx, state.ID, buildPastSnapshot(publisher, region, paths, takenAt)); err != nil {
+			if err := store.ReplacePrices(ctx, market.ID, buildPastSnapshot(publisher, market, takenAt)); err != nil {
 				return err
 			}
 		}
@@ -70,10 +90,10 @@ func seedRegionAuctionHistory(
 	return nil
 }
 
-func buildPastSnapshot(publisher *standin.Server, region game.Region, paths []string, takenAt time.Time) auction.Snapshot {
+func buildPastSnapshot(publisher *standin.Server, market seededMarket, takenAt time.Time) auction.Snapshot {
 	reducer := auction.NewReducer()
-	for _, path := range paths {
-		for _, row := range publisher.ListAuctions(region, path, takenAt) {
+	for _, path := range market.paths {
+		for _, row := range publisher.ListAuctions(market.Region, path, takenAt) {
 			reducer.Add(auction.Listing{
 				Key:       auction.ItemKey{ItemID: int32(row.Item.ID), PetSpeciesID: int32(row.Item.PetSpeciesID)},
 				UnitPrice: max(row.UnitPrice, row.Buyout), Quantity: row.Quantity,
