@@ -25,6 +25,7 @@ func (a *Application) wireAuctionFeature() error {
 	return errors.Join(
 		a.Scheduler.Add("auction-markets", "* * * * *", a.Auctions.RefreshMarkets),
 		a.Scheduler.Add("auction-catalogs", "* * * * *", a.Auctions.RefreshCatalogs),
+		a.Scheduler.Add("auction-lookups", "*/5 * * * *", a.Auctions.LookUpItems),
 		a.Scheduler.Add("auction-retention", "40 0 * * *", a.Auctions.DeleteExpiredData),
 	)
 }

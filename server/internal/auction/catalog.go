@@ -53,21 +53,20 @@ type CatalogState struct {
 	HasFailed  bool
 }
 
-// RefreshCatalogs starts or resumes a pass over every catalog that is due, and looks up what the passes missed.
+// RefreshCatalogs starts or resumes a pass over every catalog that is due.
 func (s *Service) RefreshCatalogs(ctx context.Context) error {
 	var failures []error
 	for _, line := range []game.Line{game.LineRetail, game.LineForever} {
 		for _, catalog := range catalogsByLine[line] {
 			failures = append(failures, s.refreshCatalog(ctx, catalog))
 		}
-		failures = append(failures, s.lookUpUnnamedItems(ctx, line))
 	}
 	return errors.Join(failures...)
 }
 
 func (s *Service) startCatalogLoad(ctx context.Context, catalog Catalog) {
 	s.Tasks.Go(quota.WithPriority(ctx, quota.Background), "load item catalog", func(ctx context.Context) error {
-		return errors.Join(s.refreshCatalog(ctx, catalog), s.lookUpUnnamedItems(ctx, catalog.Line))
+		return s.refreshCatalog(ctx, catalog)
 	})
 }
 
@@ -76,6 +75,7 @@ func (s *Service) refreshCatalog(ctx context.Context, catalog Catalog) error {
 	if !isClaimed {
 		return err
 	}
+	defer s.startItemLookup(ctx, catalog.Line)
 	if err := s.loadCatalogPages(ctx, catalog, nextItemID); err != nil {
 		return errors.Join(fmt.Errorf("load catalog %s: %w", catalog.Name, err),
 			s.Catalogs.RecordCatalogFailure(context.WithoutCancel(ctx), catalog, s.getRetryTime(ctx)))

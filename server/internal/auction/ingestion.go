@@ -84,9 +84,7 @@ func (s *Service) startMarketLoad(ctx context.Context, market MarketState) {
 		if err := s.refreshMarket(ctx, market.ID); err != nil {
 			return err
 		}
-		s.Tasks.Go(ctx, "look up auction items", func(ctx context.Context) error {
-			return s.lookUpUnnamedItems(ctx, market.getLine())
-		})
+		s.startItemLookup(ctx, market.getLine())
 		return nil
 	})
 }

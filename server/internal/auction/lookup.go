@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"sync"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -19,11 +20,20 @@ type LookupLimits struct {
 	// At most Count items are claimed in any Period.
 	Count  int
 	Period time.Duration
-	// RetryDelay separates two claims of an item that the publisher does not know.
+	// RetryDelay separates two claims of an item whose lookup found nothing or failed.
 	RetryDelay time.Duration
 }
 
 var lookupLimits = LookupLimits{Count: 1000, Period: 15 * time.Minute, RetryDelay: catalogReloadPeriod}
+
+// LookUpItems looks up the unnamed items of both game lines.
+func (s *Service) LookUpItems(ctx context.Context) error {
+	return errors.Join(s.lookUpUnnamedItems(ctx, game.LineRetail), s.lookUpUnnamedItems(ctx, game.LineForever))
+}
+
+func (s *Service) startItemLookup(ctx context.Context, line game.Line) {
+	s.Tasks.Go(ctx, "look up auction items", func(ctx context.Context) error { return s.lookUpUnnamedItems(ctx, line) })
+}
 
 // lookUpUnnamedItems fetches, one by one, the listed items that the passes over the line's catalogs left without a
 // name. It does nothing while a first pass is making progress, since that names 1,000 items a request.
@@ -40,14 +50,26 @@ func (s *Service) lookUpUnnamedItems(ctx context.Context, line game.Line) error 
 		return err
 	}
 
-	// The first failure ends the batch, so that an outage does not cost a request for every item.
+	// The first failure ends the batch, so that an outage does not cost a request for every item. The failed item keeps
+	// its claim, so that it cannot end the next batch too.
 	group, groupCtx := errgroup.WithContext(ctx)
 	group.SetLimit(maxConcurrentLookupCount)
+	var mutex sync.Mutex
+	var cancelledIDs []int32
 	for _, itemID := range itemIDs {
-		group.Go(func() error { return s.lookUpItem(groupCtx, line, itemID) })
+		group.Go(func() error {
+			err := s.lookUpItem(groupCtx, line, itemID)
+			if err != nil && groupCtx.Err() != nil {
+				mutex.Lock()
+				defer mutex.Unlock()
+				cancelledIDs = append(cancelledIDs, itemID)
+			}
+			return err
+		})
 	}
 	if err := group.Wait(); err != nil {
-		return errors.Join(err, s.Catalogs.ReleaseUnnamedItems(context.WithoutCancel(ctx), line, itemIDs, s.getRetryTime(ctx)))
+		return errors.Join(err,
+			s.Catalogs.ReleaseUnnamedItems(context.WithoutCancel(ctx), line, cancelledIDs, s.getRetryTime(ctx)))
 	}
 	return nil
 }
