@@ -81,7 +81,7 @@ func (c *Client) FetchCatalogPage(
 	req := newSearchRequest(region, getCatalogNamespace(catalog), "item")
 	req.query.Set("id", fmt.Sprintf("[%d,]", firstItemID))
 	var body searchPageJSON[catalogItemJSON]
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return auction.CatalogPage{}, err
 	}
 	if body.Page == 0 {
@@ -110,7 +110,7 @@ func (c *Client) FetchCatalogItem(
 		acceptsEmptyNotFound: true,
 	}
 	var body catalogItemJSON
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return auction.CatalogItem{}, err
 	}
 	item := body.toCatalogItem()
@@ -135,7 +135,7 @@ func (c *Client) fetchPetCatalog(ctx context.Context, region game.Region) (aucti
 		} `json:"pets"`
 	}
 	req := request{region: region, namespace: namespaceStatic, path: "/data/wow/pet/index"}
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return auction.CatalogPage{}, err
 	}
 	if len(body.Pets) == 0 {

@@ -50,7 +50,7 @@ func (c *Client) FetchRealms(ctx context.Context, region game.Region) ([]auction
 
 func (c *Client) searchConnectedRealms(ctx context.Context, region game.Region) ([]connectedRealmJSON, error) {
 	var body searchPageJSON[connectedRealmJSON]
-	if _, err := c.fetchJSON(ctx, newSearchRequest(region, namespaceDynamic, "connected-realm"), &body); err != nil {
+	if err := c.fetchJSON(ctx, newSearchRequest(region, namespaceDynamic, "connected-realm"), &body); err != nil {
 		return nil, err
 	}
 	var connectedRealms []connectedRealmJSON
@@ -65,7 +65,7 @@ func (c *Client) fetchIndexedConnectedRealms(ctx context.Context, region game.Re
 	var index struct {
 		Links []link `json:"connected_realms"`
 	}
-	if _, err := c.fetchJSON(ctx, buildDynamicRequest(region, "", "/data/wow/connected-realm/index"), &index); err != nil {
+	if err := c.fetchJSON(ctx, buildDynamicRequest(region, "", "/data/wow/connected-realm/index"), &index); err != nil {
 		return nil, err
 	}
 	connectedRealms := make([]connectedRealmJSON, len(index.Links))
@@ -74,7 +74,7 @@ func (c *Client) fetchIndexedConnectedRealms(ctx context.Context, region game.Re
 	for linkIndex, realmLink := range index.Links {
 		group.Go(func() error {
 			path := fmt.Sprintf("/data/wow/connected-realm/%d", realmLink.parseID("connected-realm"))
-			_, err := c.fetchJSON(ctx, buildDynamicRequest(region, "", path), &connectedRealms[linkIndex])
+			err := c.fetchJSON(ctx, buildDynamicRequest(region, "", path), &connectedRealms[linkIndex])
 			if errors.Is(err, game.ErrNotFound) {
 				return nil
 			}

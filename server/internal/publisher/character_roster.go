@@ -49,7 +49,7 @@ func (c *Client) FetchRoster(
 		// Forever answers 404 for an account without characters, with a body that is not documented.
 		acceptsEmptyNotFound: line == game.LineForever,
 	}
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return nil, err
 	}
 	// An empty or partial list would remove stored characters, so a doubtful response is refused whole.

@@ -46,7 +46,7 @@ func (c *Client) getCharacterResource(
 	path += url.PathEscape(address.NameSlug) + suffix
 	var body json.RawMessage
 	req := request{region: address.Region, namespace: namespaceProfile.forLine(address.Line), path: path, locale: locale}
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return err
 	}
 	if emptyDocumentPattern.Match(body) {

@@ -84,40 +84,34 @@ func NewClient(options Options) *Client {
 }
 
 // fetchJSON decodes the response to req into target. Missing translations are filled in from English.
-func (c *Client) fetchJSON(ctx context.Context, req request, target any) (metadata, error) {
-	response, err := c.fetchSharedBody(ctx, req)
+func (c *Client) fetchJSON(ctx context.Context, req request, target any) error {
+	body, err := c.fetchSharedBody(ctx, req)
 	if err != nil {
-		return metadata{}, err
+		return err
 	}
-	body, err := c.fillMissingTranslations(ctx, req, response.body)
-	if err != nil {
-		return metadata{}, err
+	if body, err = c.fillMissingTranslations(ctx, req, body); err != nil {
+		return err
 	}
 	if err := json.Unmarshal(body, target); err != nil {
-		return metadata{}, fmt.Errorf("GET %s: %w: %w", req.path, game.ErrUnavailable, err)
+		return fmt.Errorf("GET %s: %w: %w", req.path, game.ErrUnavailable, err)
 	}
-	return response.metadata, nil
-}
-
-type bufferedResponse struct {
-	metadata
-	body []byte
+	return nil
 }
 
 // fetchSharedBody makes one upstream call for identical concurrent requests.
-func (c *Client) fetchSharedBody(ctx context.Context, req request) (bufferedResponse, error) {
+func (c *Client) fetchSharedBody(ctx context.Context, req request) ([]byte, error) {
 	key := fmt.Sprintln(req.buildURL(c.config.APIURL), req.userToken, req.ifModifiedSince.Unix())
-	return quota.Share(ctx, c.tasks, key, func(ctx context.Context) (response bufferedResponse, err error) {
-		response.metadata, err = c.fetchStream(ctx, req, func(body io.Reader) (err error) {
-			if response.body, err = io.ReadAll(body); err != nil {
+	return quota.Share(ctx, c.tasks, key, func(ctx context.Context) (body []byte, err error) {
+		_, err = c.fetchStream(ctx, req, func(reader io.Reader) (err error) {
+			if body, err = io.ReadAll(reader); err != nil {
 				return err
 			}
-			if !json.Valid(response.body) {
+			if !json.Valid(body) {
 				return errors.New("the body is not valid JSON")
 			}
 			return nil
 		})
-		return response, err
+		return body, err
 	})
 }
 

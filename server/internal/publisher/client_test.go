@@ -33,7 +33,7 @@ func respondInSequence(requestCount *atomic.Int32, handlers ...http.HandlerFunc)
 
 func fetchExampleName(ctx context.Context, client *Client, req request) (string, error) {
 	var body namedReference
-	_, err := client.fetchJSON(ctx, req, &body)
+	err := client.fetchJSON(ctx, req, &body)
 	return body.Name, err
 }
 
@@ -193,7 +193,7 @@ func TestFetchJSON_FillsNullNamesFromEnglishByID(t *testing.T) {
 	})
 
 	var actual []namedReference
-	_, err := client.fetchJSON(t.Context(), exampleRequest, &actual)
+	err := client.fetchJSON(t.Context(), exampleRequest, &actual)
 
 	require.NoError(t, err)
 	require.Equal(t, []namedReference{{ID: 2, Name: "Herb"}, {ID: 1, Name: "Erz"}}, actual)

@@ -16,10 +16,10 @@ func (c *Client) FetchForeverItemLevel(ctx context.Context, region game.Region, 
 		Level int `json:"level"`
 	}
 	req := newForeverStaticRequest(region, game.LocaleEnglish, fmt.Sprint("/data/wow/item/", itemID))
-	_, err := c.fetchJSON(ctx, req, &body)
+	err := c.fetchJSON(ctx, req, &body)
 	if errors.Is(err, game.ErrNotFound) {
 		req.namespace = namespaceClassicEraStatic
-		_, err = c.fetchJSON(ctx, req, &body)
+		err = c.fetchJSON(ctx, req, &body)
 	}
 	if err == nil && body.Level == 0 {
 		return 0, fmt.Errorf("item %d has no level: %w", itemID, game.ErrNotFound)
@@ -35,14 +35,14 @@ func (c *Client) FetchForeverTrees(
 		Specializations []namedReference `json:"specializations"`
 	}
 	classRequest := newForeverStaticRequest(region, game.LocaleEnglish, fmt.Sprint("/data/wow/playable-class/", classID))
-	if _, err := c.fetchJSON(ctx, classRequest, &class); err != nil {
+	if err := c.fetchJSON(ctx, classRequest, &class); err != nil {
 		return nil, err
 	}
 	var index struct {
 		SpecTalentTrees []namedReference `json:"spec_talent_trees"`
 	}
 	indexRequest := newForeverStaticRequest(region, game.LocaleEnglish, "/data/wow/talent-tree/index")
-	if _, err := c.fetchJSON(ctx, indexRequest, &index); err != nil {
+	if err := c.fetchJSON(ctx, indexRequest, &index); err != nil {
 		return nil, err
 	}
 
@@ -73,7 +73,7 @@ func (c *Client) fetchForeverTree(
 	}
 	path := fmt.Sprintf("/data/wow/talent-tree/%d/playable-specialization/%d", treeID, specID)
 	req := newForeverStaticRequest(region, locale, path)
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return talent.Tree{}, err
 	}
 	if len(body.Nodes) == 0 {

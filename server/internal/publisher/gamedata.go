@@ -23,7 +23,7 @@ func (c *Client) FetchBuild(ctx context.Context, region game.Region, line game.L
 		region: region, namespace: namespaceStatic.forLine(line), locale: game.LocaleEnglish,
 		path: "/data/wow/playable-class/index",
 	}
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return "", err
 	}
 	match := buildPattern.FindStringSubmatch(body.Links.Self.Href)
@@ -39,7 +39,7 @@ func (c *Client) FetchClassIDs(ctx context.Context, region game.Region) ([]int, 
 		Classes []namedReference `json:"classes"`
 	}
 	req := buildStaticRequest(region, game.LocaleEnglish, "/data/wow/playable-class/index")
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return nil, err
 	}
 	if len(body.Classes) == 0 {
@@ -59,7 +59,7 @@ func (c *Client) FetchClass(ctx context.Context, region game.Region, locale game
 		Specializations []namedReference `json:"specializations"`
 	}
 	req := buildStaticRequest(region, locale, fmt.Sprint("/data/wow/playable-class/", id))
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return gamedata.Class{}, err
 	}
 	if body.Name == "" {
@@ -82,7 +82,7 @@ func (c *Client) FetchInstance(
 		} `json:"modes"`
 	}
 	req := buildStaticRequest(region, locale, fmt.Sprint("/data/wow/journal-instance/", id))
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return gamedata.Instance{}, err
 	}
 	if body.Name == "" {
@@ -103,7 +103,7 @@ func (c *Client) FetchAffix(ctx context.Context, region game.Region, locale game
 		Description string `json:"description"`
 	}
 	req := buildStaticRequest(region, locale, fmt.Sprint("/data/wow/keystone-affix/", id))
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return gamedata.Affix{}, err
 	}
 	if body.ID == 0 {

@@ -31,7 +31,7 @@ func (c *Client) fetchCurrentInterval(ctx context.Context, region game.Region, p
 		CurrentSeason namedReference `json:"current_season"`
 	}
 	req := buildDynamicRequest(region, game.LocaleEnglish, pathPrefix+"index")
-	if _, err := c.fetchJSON(ctx, req, &index); err != nil {
+	if err := c.fetchJSON(ctx, req, &index); err != nil {
 		return 0, time.Time{}, err
 	}
 	id := max(index.CurrentPeriod.ID, index.CurrentSeason.ID)
@@ -42,7 +42,7 @@ func (c *Client) fetchCurrentInterval(ctx context.Context, region game.Region, p
 		StartTimestamp int64 `json:"start_timestamp"`
 	}
 	req.path = fmt.Sprint(pathPrefix, id)
-	if _, err := c.fetchJSON(ctx, req, &interval); err != nil {
+	if err := c.fetchJSON(ctx, req, &interval); err != nil {
 		return 0, time.Time{}, err
 	}
 	if interval.StartTimestamp == 0 {
@@ -57,7 +57,7 @@ func (c *Client) FetchLeaderboards(ctx context.Context, region game.Region) ([]g
 		ConnectedRealms []link `json:"connected_realms"`
 	}
 	req := buildDynamicRequest(region, game.LocaleEnglish, "/data/wow/connected-realm/index")
-	if _, err := c.fetchJSON(ctx, req, &index); err != nil {
+	if err := c.fetchJSON(ctx, req, &index); err != nil {
 		return nil, err
 	}
 	err := req.reportMissingField("connected_realms")
@@ -76,7 +76,7 @@ func (c *Client) fetchRealmLeaderboards(ctx context.Context, region game.Region,
 	}
 	path := fmt.Sprintf("/data/wow/connected-realm/%d/mythic-leaderboard/index", realmID)
 	req := buildDynamicRequest(region, game.LocaleEnglish, path)
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return nil, err
 	}
 	if len(body.CurrentLeaderboards) == 0 {
@@ -102,7 +102,7 @@ func (c *Client) FetchLeaderboardAffixes(
 	}
 	path := fmt.Sprintf("/data/wow/connected-realm/%d/mythic-leaderboard/%d/period/%d",
 		board.ConnectedRealmID, board.DungeonID, periodID)
-	if _, err := c.fetchJSON(ctx, buildDynamicRequest(region, game.LocaleEnglish, path), &body); err != nil {
+	if err := c.fetchJSON(ctx, buildDynamicRequest(region, game.LocaleEnglish, path), &body); err != nil {
 		return nil, err
 	}
 	affixes := make([]gamedata.Affix, len(body.KeystoneAffixes))
@@ -127,7 +127,7 @@ func (c *Client) FetchDungeon(
 		} `json:"keystone_upgrades"`
 	}
 	req := buildDynamicRequest(region, locale, fmt.Sprint("/data/wow/mythic-keystone/dungeon/", id))
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return gamedata.Dungeon{}, err
 	}
 	if body.Name == "" {

@@ -41,7 +41,7 @@ func (c *Client) FetchIconURL(ctx context.Context, region game.Region, kind medi
 			} `json:"assets"`
 		}
 		req := request{region: region, namespace: space, path: fmt.Sprintf("/data/wow/media/%s/%d", resource.pathSegment, id)}
-		if _, err := c.fetchJSON(ctx, req, &body); err != nil && !errors.Is(err, game.ErrNotFound) {
+		if err := c.fetchJSON(ctx, req, &body); err != nil && !errors.Is(err, game.ErrNotFound) {
 			return "", err
 		}
 		for _, asset := range body.Assets {

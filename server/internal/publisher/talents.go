@@ -15,7 +15,7 @@ func (c *Client) FetchTalentTreeIDs(ctx context.Context, region game.Region) (ma
 		SpecTalentTrees []namedReference `json:"spec_talent_trees"`
 	}
 	req := newTalentRequest(region, game.LocaleEnglish, "/data/wow/talent-tree/index")
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return nil, err
 	}
 	if len(body.SpecTalentTrees) == 0 {
@@ -53,7 +53,7 @@ func (c *Client) FetchRawSpec(
 ) (talent.RawSpec, error) {
 	var body json.RawMessage
 	path := fmt.Sprintf("/data/wow/talent-tree/%d/playable-specialization/%d", treeID, specID)
-	if _, err := c.fetchJSON(ctx, newTalentRequest(region, locale, path), &body); err != nil {
+	if err := c.fetchJSON(ctx, newTalentRequest(region, locale, path), &body); err != nil {
 		return talent.RawSpec{}, err
 	}
 	return ParseRawSpec(body)
@@ -105,7 +105,7 @@ func (c *Client) FetchTalentNames(ctx context.Context, region game.Region) (map[
 		Talents []namedReference `json:"talents"`
 	}
 	req := newTalentRequest(region, game.LocaleEnglish, "/data/wow/talent/index")
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return nil, err
 	}
 	if len(body.Talents) == 0 {
@@ -129,7 +129,7 @@ func (c *Client) FetchTalentDetails(
 		} `json:"rank_descriptions"`
 	}
 	req := newTalentRequest(region, locale, fmt.Sprint("/data/wow/talent/", talentID))
-	if _, err := c.fetchJSON(ctx, req, &body); err != nil {
+	if err := c.fetchJSON(ctx, req, &body); err != nil {
 		return talent.Details{}, err
 	}
 	details := talent.Details{SpecID: body.PlayableSpecialization.ID}

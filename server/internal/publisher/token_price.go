@@ -15,6 +15,6 @@ type tokenIndexJSON struct {
 // FetchTokenPrice implements tokenprice.Source. A field that the publisher omits is 0.
 func (c *Client) FetchTokenPrice(ctx context.Context, region game.Region) (tokenprice.Snapshot, error) {
 	var body tokenIndexJSON
-	_, err := c.fetchJSON(ctx, request{region: region, namespace: namespaceDynamic, path: "/data/wow/token/index"}, &body)
+	err := c.fetchJSON(ctx, request{region: region, namespace: namespaceDynamic, path: "/data/wow/token/index"}, &body)
 	return tokenprice.Snapshot{Region: region, PriceCopper: body.Price, UpdatedAt: body.LastUpdatedTimestamp}, err
 }

@@ -25,7 +25,7 @@ func (c *Client) fillMissingTranslations(ctx context.Context, req request, body 
 	if err != nil {
 		return nil, fmt.Errorf("fetch the English fallback: %w", err)
 	}
-	return json.Marshal(replaceNulls(decodeValidJSON(body), decodeValidJSON(english.body)))
+	return json.Marshal(replaceNulls(decodeValidJSON(body), decodeValidJSON(english)))
 }
 
 func decodeValidJSON(body []byte) (value any) {
