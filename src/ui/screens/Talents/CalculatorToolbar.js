@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.screen,
         paddingTop: spacing.sm,
         // This clears the raised button of the tab bar.
-        paddingBottom: 22,
+        paddingBottom: 28,
         borderTopWidth: 1,
         borderTopColor: colors.border
     },
