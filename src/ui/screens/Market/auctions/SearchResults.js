@@ -53,6 +53,8 @@ export function SearchResults(props) {
                 ref={listRef}
                 data={items}
                 keyExtractor={getItemKey}
+                // A new page renders at once. In batches, it would move Load more away during the next press.
+                initialNumToRender={items.length}
                 keyboardShouldPersistTaps='handled'
                 keyboardDismissMode='on-drag'
                 aria-busy={search.isPlaceholderData}
