@@ -49,6 +49,10 @@
                 display: flex;
                 height: 100%;
             }
+            /* On a phone, Text wraps Korean between words. */
+            div {
+                word-break: keep-all;
+            }
             /* A phone draws neither scroll bars that take up width nor an outline around a focused field. */
             * {
                 scrollbar-width: none;

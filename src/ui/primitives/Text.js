@@ -1,6 +1,7 @@
-import { createContext, useContext } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Children, createContext, useContext } from 'react';
+import { Platform, Text as NativeText } from 'react-native';
 import { colors, fonts, typography } from 'assets/theme';
+import { joinHangulWords } from 'domain/hangul';
 
 const MAX_FONT_SCALE = 1.5;
 
@@ -33,8 +34,13 @@ export function Text({ variant, weight, color, align, style, children, ...textPr
                 style={textStyle}
                 {...textProps}
             >
-                {children}
+                {Platform.OS === 'android' ? Children.map(children, preventBreaksInWords) : children}
             </NativeText>
         </IsNestedContext>
     );
+}
+
+/** Android has no counterpart of lineBreakStrategyIOS, and wraps Korean after any syllable. */
+function preventBreaksInWords(child) {
+    return typeof child === 'string' ? joinHangulWords(child) : child;
 }
