@@ -37,7 +37,7 @@ export function createAuctionItem(changes) {
 
 /** Returns a watchlist entry for createAuctionItem(changes). */
 export function createEntry(changes, market = COMMODITIES, now = SNAPSHOT_AT) {
-    return createWatchItem(createAuctionItem(changes), market, now);
+    return createWatchItem(createAuctionItem(changes), market, { checkedAt: now, arePricesReady: true });
 }
 
 /** Returns a full watchlist for `market`, with item ids from 101. */

@@ -7,6 +7,7 @@ import { RETENTION_MS } from 'domain/time';
 /** @typedef {import('domain/auctions').AuctionItem} AuctionItem */
 /** @typedef {import('domain/auctions').Market} Market */
 /** @typedef {z.infer<typeof watchItemSchema>} WatchItem */
+/** @typedef {{checkedAt: number, arePricesReady: boolean}} PriceCheck The time and the status of a response. */
 
 /** The most entries for one combination of line, ruleset, faction and region. */
 export const WATCHLIST_LIMIT = 50;
@@ -39,6 +40,8 @@ export const watchItemSchema = z.object({
     itemName: z.string(),
     lastPriceCopper: z.number().nullable(),
     prevPriceCopper: z.number().nullable(),
+    // False while the entry has only been seen in a market whose prices had not loaded.
+    isPriceKnown: z.boolean().default(true),
     checkedAt: z.number().nullable(),
     details: detailsSchema
 });
@@ -46,10 +49,10 @@ export const watchItemSchema = z.object({
 /**
  * @param {AuctionItem} item
  * @param {Market & {region: string, realmSlug?: string}} market
- * @param {number} now
+ * @param {PriceCheck} check
  * @returns {WatchItem}
  */
-export function createWatchItem(item, { region, line, ruleset, faction, connectedRealmId, realmSlug }, now) {
+export function createWatchItem(item, { region, line, ruleset, faction, connectedRealmId, realmSlug }, check) {
     return {
         id: createId(),
         region,
@@ -60,11 +63,12 @@ export function createWatchItem(item, { region, line, ruleset, faction, connecte
         realmSlug: item.isCommodity ? null : (realmSlug ?? null),
         itemId: item.itemId,
         petSpeciesId: item.petSpeciesId,
-        addedAt: now,
+        addedAt: check.checkedAt,
         itemName: item.itemName,
         lastPriceCopper: item.priceCopper,
         prevPriceCopper: null,
-        checkedAt: now,
+        isPriceKnown: item.priceCopper !== null || check.arePricesReady,
+        checkedAt: check.checkedAt,
         details: detailsSchema.parse(item)
     };
 }
@@ -136,7 +140,7 @@ export function groupByMarket(entries) {
  *
  * @param {WatchItem} entry
  * @param {AuctionItem} item
- * @param {{checkedAt: number, arePricesReady: boolean}} check
+ * @param {PriceCheck} check
  * @returns {WatchItem}
  */
 export function applyPriceCheck(entry, item, { checkedAt, arePricesReady }) {
@@ -150,6 +154,7 @@ export function applyPriceCheck(entry, item, { checkedAt, arePricesReady }) {
         itemName: item.itemName,
         lastPriceCopper: item.priceCopper,
         prevPriceCopper: isNewSnapshot ? (entry.lastPriceCopper ?? entry.prevPriceCopper) : entry.prevPriceCopper,
+        isPriceKnown: true,
         checkedAt,
         details: detailsSchema.parse(item)
     };

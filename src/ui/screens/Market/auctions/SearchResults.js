@@ -35,12 +35,12 @@ import { useSnapshotSubtitle } from './useSnapshotSubtitle';
  */
 export function SearchResults(props) {
     const { market, query, onChooseRealm, onSubtitleChange } = props;
-    const { search, items, status, totalCount, isWatched, toggleWatch, loadMore } = useSearchResults(props);
+    const { search, items, status, arePricesReady, totalCount, isWatched, toggleWatch, loadMore } =
+        useSearchResults(props);
     const isOnline = useIsOnline();
     const listRef = useRef(null);
     const [openItemKey, setOpenItemKey] = useState(null);
     const openItem = items.find((item) => getItemKey(item) === openItemKey);
-    const isPriceKnown = status?.prices === 'ready';
     useSnapshotSubtitle(status, onSubtitleChange);
 
     useEffect(() => {
@@ -66,7 +66,7 @@ export function SearchResults(props) {
                         item={item}
                         market={market}
                         qualifier={getQualifier(item, items)}
-                        isPriceKnown={isPriceKnown}
+                        isPriceKnown={arePricesReady}
                         isWatched={isWatched(item)}
                         onOpen={isRealmRequired(item, market) ? onChooseRealm : setOpenItemKey}
                         onToggleWatch={toggleWatch}
@@ -94,7 +94,7 @@ export function SearchResults(props) {
                 <ItemSheet
                     item={openItem}
                     line={market.line}
-                    isPriceKnown={isPriceKnown}
+                    isPriceKnown={arePricesReady}
                     isWatched={isWatched(openItem)}
                     onToggleWatch={() => toggleWatch(openItem)}
                     onClose={() => setOpenItemKey(null)}

@@ -15,6 +15,8 @@ export function useSearchResults({ market, query, realmSlug, isEnabled, onChoose
     const search = useAuctionSearch(market, query, { enabled: isEnabled && isOnline });
     const pages = search.data?.pages;
     const items = useMemo(() => mergePages(pages ?? []), [pages]);
+    const status = pages?.[0].status;
+    const arePricesReady = status?.prices === 'ready';
     const regionalMarket = useMemo(() => ({ ...market, region, realmSlug }), [market, realmSlug, region]);
 
     // It reads the store when called, so that a change to one star does not render every row again.
@@ -26,10 +28,10 @@ export function useSearchResults({ market, query, realmSlug, isEnabled, onChoose
             } else if (isRealmRequired(item, regionalMarket)) {
                 onChooseRealm();
             } else {
-                watchItem(createWatchItem(item, regionalMarket, Date.now()));
+                watchItem(createWatchItem(item, regionalMarket, { checkedAt: Date.now(), arePricesReady }));
             }
         },
-        [onChooseRealm, regionalMarket]
+        [arePricesReady, onChooseRealm, regionalMarket]
     );
 
     async function loadMore() {
@@ -43,7 +45,8 @@ export function useSearchResults({ market, query, realmSlug, isEnabled, onChoose
     return {
         search,
         items,
-        status: pages?.[0].status,
+        status,
+        arePricesReady,
         totalCount: pages?.[0].totalCount ?? 0,
         isWatched: (item) => Boolean(findWatchItem(watchItems, item, regionalMarket)),
         toggleWatch,

@@ -115,7 +115,7 @@ export function WatchlistTab({ isActive, onSelectTab, onSubtitleChange }) {
 
 /** Without a response, such as offline, the entry's last check holds. */
 function isPriceKnown(entry, status) {
-    return entry.checkedAt !== null && (status === undefined || status.prices === 'ready');
+    return entry.checkedAt !== null && (status ? status.prices === 'ready' : entry.isPriceKnown);
 }
 
 const styles = StyleSheet.create({

@@ -8,9 +8,11 @@ import {
     MARKET_LIST_ROUTES,
     NORMAL_HORDE,
     READY_STATUS,
-    SNAPSHOT_AT
+    SNAPSHOT_AT,
+    UNLISTED
 } from 'dev/testing/auctionFixtures';
 import { createProblem, renderScreen, setUpEnvironment } from 'dev/testing/renderApp';
+import { createWatchItem } from 'domain/watchlist';
 import { useSettingsStore } from 'stores/settings';
 import { addWatchItem, useWatchlistStore } from 'stores/watchlist';
 import { WatchlistTab } from 'ui/screens/Market/watchlist/WatchlistTab';
@@ -121,4 +123,21 @@ it('removes an item from its sheet', async () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Remove from watchlist' }));
 
     expect(await screen.findByText('Nothing watched yet')).toBeOnTheScreen();
+});
+
+it('does not say that none is for sale when the item was starred before the prices loaded', async () => {
+    const entry = createWatchItem(createAuctionItem(UNLISTED), COMMODITIES, {
+        checkedAt: SNAPSHOT_AT,
+        arePricesReady: false
+    });
+
+    await renderTab([entry], createProblem(503));
+
+    expect(await screen.findByText('No price yet')).toBeOnTheScreen();
+});
+
+it('opens a stored entry that has no isPriceKnown field', async () => {
+    await renderTab([{ ...createEntry(UNLISTED), isPriceKnown: undefined }], createProblem(503));
+
+    expect(await screen.findByText('None for sale')).toBeOnTheScreen();
 });
