@@ -33,7 +33,7 @@ class CalculatorDriver {
     }
 
     openPicker(talents) {
-        return this.page.getByRole('button', { name: this.t('talents.specName', talents) }).click();
+        return this.page.getByRole('button', { name: new RegExp(`${talents.specName}.${talents.className}`) }).click();
     }
 
     /** @param {'class' | 'hero' | 'spec'} kind */

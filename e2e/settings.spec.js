@@ -62,6 +62,6 @@ test('shows the roster in German under English menus', async ({ app, page }) => 
     await page.getByRole('radio', { name: 'German' }).click();
     await app.openTab('Home');
 
-    await expect(page.getByRole('button', { name: /^Emberlyn/ })).toContainText('Feuer Magier');
+    await expect(page.getByRole('button', { name: /^Emberlyn/ })).toContainText('Feuer-Magier');
     await expect(page.getByRole('heading', { name: 'This week' })).toBeVisible();
 });

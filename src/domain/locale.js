@@ -78,3 +78,28 @@ export function getLocaleDefaults(deviceLocale) {
 export function getDataLocale(dataLanguage, region) {
     return REGIONAL_DATA_LOCALES[region]?.[dataLanguage] ?? DATA_LOCALES[dataLanguage];
 }
+
+/**
+ * Joins the names of a spec and its class in the word order of their language, as in "Fire Mage" and "Mage Feu".
+ *
+ * @param {{specName: string, className: string}} names
+ * @param {string} dataLanguage
+ */
+export function joinSpecAndClass({ specName, className }, dataLanguage) {
+    if (!specName || !className) {
+        return specName || className;
+    }
+    switch (dataLanguage) {
+        case 'de':
+            return `${specName}-${className}`;
+        case 'es':
+        case 'fr':
+        case 'it':
+        case 'pt':
+            return `${className} ${specName}`;
+        case 'ru':
+            return `${className} (${specName})`;
+        default:
+            return `${specName} ${className}`;
+    }
+}

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getDataLocale, getLocaleDefaults, REGIONS } from '../locale';
+import { getDataLocale, getLocaleDefaults, joinSpecAndClass, REGIONS } from '../locale';
 
 test.each([
     ['en_GB', 'eu'],
@@ -39,4 +39,18 @@ test.each([
     ['pt', 'eu', 'pt_BR']
 ])('maps the data language %s in %s to %s', (language, region, expected) => {
     expect(getDataLocale(language, region)).toBe(expected);
+});
+
+test.each([
+    ['en', 'Fire', 'Mage', 'Fire Mage'],
+    ['de', 'Feuer', 'Magier', 'Feuer-Magier'],
+    ['fr', 'Feu', 'Mage', 'Mage Feu'],
+    ['ru', 'Огонь', 'Маг', 'Маг (Огонь)'],
+    ['ko', '화염', '마법사', '화염 마법사']
+])('joins a spec and its class in the word order of %s', (dataLanguage, specName, className, expected) => {
+    expect(joinSpecAndClass({ specName, className }, dataLanguage)).toBe(expected);
+});
+
+test('names only the class of a character without a spec', () => {
+    expect(joinSpecAndClass({ specName: '', className: 'Magier' }, 'de')).toBe('Magier');
 });

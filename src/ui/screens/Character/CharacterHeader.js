@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing, withAlpha } from 'assets/theme';
 import { IconButton } from 'ui/components/IconButton';
+import { useSpecTitle } from 'ui/hooks/useSpecTitle';
 import { Glyph } from 'ui/primitives/Glyph';
 import { Gradient } from 'ui/primitives/Gradient';
 import { Icon } from 'ui/primitives/Icon';
@@ -23,6 +24,7 @@ const SUBTITLE_COLOR = withAlpha(colors.text, 0.85);
  */
 export function CharacterHeader({ character, onBack, onLoadTalents, children }) {
     const { t } = useTranslation();
+    const formatSpecTitle = useSpecTitle();
     const insets = useSafeAreaInsets();
     const classColor = getClassColor(character.classId);
 
@@ -46,7 +48,7 @@ export function CharacterHeader({ character, onBack, onLoadTalents, children }) 
                         {character.name}
                     </Text>
                     <Text variant='caption' color={SUBTITLE_COLOR} numberOfLines={2}>
-                        {formatSubtitle(character, t)}
+                        {formatSubtitle(character, formatSpecTitle(character), t)}
                     </Text>
                 </View>
             </View>
@@ -55,13 +57,17 @@ export function CharacterHeader({ character, onBack, onLoadTalents, children }) 
     );
 }
 
-function formatSubtitle({ line, level, className, specName, realmName, rulesetName, faction, itemLevel }, t) {
+function formatSubtitle(
+    { line, level, className, specName, realmName, rulesetName, faction, itemLevel },
+    specTitle,
+    t
+) {
     const levelAndClass = t('character.header.levelAndClass', { level, className });
     const parts =
         line === 'forever'
             ? [levelAndClass, rulesetName, t(`character.factions.${faction}`)]
             : [
-                  specName ? t('character.header.specAndClass', { specName, className }) : levelAndClass,
+                  specName ? specTitle : levelAndClass,
                   realmName,
                   itemLevel && t('character.header.itemLevel', { itemLevel })
               ];

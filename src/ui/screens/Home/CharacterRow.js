@@ -10,6 +10,7 @@ import { Button } from 'ui/components/Button';
 import { CardRow } from 'ui/components/CardRow';
 import { SkeletonRow } from 'ui/components/SkeletonRows';
 import { useFormat } from 'ui/hooks/useFormat';
+import { useSpecTitle } from 'ui/hooks/useSpecTitle';
 import { Icon } from 'ui/primitives/Icon';
 import { Text } from 'ui/primitives/Text';
 import { CharacterIcon } from 'ui/widgets/CharacterIcon';
@@ -74,8 +75,9 @@ function UnavailableRow({ character, onOpen, onHide, isFirst, isLast }) {
 function LoadedRow({ character, maxLevel, onOpen, onShowActions, isFirst, isLast }) {
     const { t } = useTranslation();
     const { formatNumber } = useFormat();
-    const { name, classId, pinned, vault } = character;
-    const description = describeCharacter(character);
+    const formatSpecTitle = useSpecTitle();
+    const { name, classId, realmName, rulesetName, pinned, vault } = character;
+    const description = [formatSpecTitle(character), realmName || rulesetName].filter(Boolean).join(' · ');
     const showsLevel = character.line === 'forever' || character.level < maxLevel;
     const levelText = showsLevel && t('home.row.level', { level: character.level });
     const note = getNote(character, t);
@@ -158,10 +160,6 @@ function VaultSummary({ vault }) {
             <VaultGrid vault={vault} />
         </View>
     );
-}
-
-function describeCharacter({ specName, className, realmName, rulesetName }) {
-    return [`${specName} ${className}`.trim(), realmName || rulesetName].filter(Boolean).join(' · ');
 }
 
 function getNote({ failed, pending, vault }, t) {

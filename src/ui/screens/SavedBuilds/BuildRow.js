@@ -6,6 +6,7 @@ import { findSpec } from 'domain/talents/build';
 import { CardRow } from 'ui/components/CardRow';
 import { IconButton } from 'ui/components/IconButton';
 import { useFormat } from 'ui/hooks/useFormat';
+import { useSpecTitle } from 'ui/hooks/useSpecTitle';
 import { Text } from 'ui/primitives/Text';
 import { getClassColor } from 'ui/widgets/classAppearance';
 import { SpecIcon } from 'ui/widgets/SpecIcon';
@@ -21,8 +22,9 @@ import { SpecIcon } from 'ui/widgets/SpecIcon';
 export function BuildRow({ build, classes, onOpen, onShowActions, ...rowProps }) {
     const { t } = useTranslation();
     const { formatDate } = useFormat();
+    const formatSpecTitle = useSpecTitle();
     const match = findSpec(classes, build.specId);
-    const specName = match && t('talents.specName', { specName: match.spec.name, className: match.playableClass.name });
+    const specName = match && formatSpecTitle({ specName: match.spec.name, className: match.playableClass.name });
     const pointCount = build.nodes.reduce((sum, node) => sum + node.rank, 0);
     const summary = t('talents.saved.summary', { count: pointCount, date: formatDate(build.updatedAt) });
 

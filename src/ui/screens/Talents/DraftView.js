@@ -5,6 +5,7 @@ import { colors, spacing } from 'assets/theme';
 import { findHeroTree } from 'domain/talents/build';
 import { useBuildsStore } from 'stores/builds';
 import { ScreenScrollView } from 'ui/components/ScreenScrollView';
+import { useSpecTitle } from 'ui/hooks/useSpecTitle';
 import { Icon } from 'ui/primitives/Icon';
 import { Text } from 'ui/primitives/Text';
 import { Touchable } from 'ui/primitives/Touchable';
@@ -23,11 +24,12 @@ import { useDraftTalents } from './useDraftTalents';
  */
 export function DraftView({ draft, headerActions, onChangeSpec }) {
     const { t } = useTranslation();
+    const formatSpecTitle = useSpecTitle();
     const { query, isTextMissing } = useDraftTalents(draft.specId);
     const talents = query.data;
     const savedBuild = useBuildsStore((builds) => builds[draft.buildId]);
 
-    const title = talents && !isTextMissing ? t('talents.specName', talents) : t('talents.title');
+    const title = talents && !isTextMissing ? formatSpecTitle(talents) : t('talents.title');
     const heroTreeName = talents && findHeroTree(talents, draft.heroTreeId)?.name;
     const subtitle = [heroTreeName, describeDraft(t, draft, savedBuild)].filter(Boolean).join(' · ');
 

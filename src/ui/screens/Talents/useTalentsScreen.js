@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBuildsStore } from 'stores/builds';
 import { editDraft, hasUnsavedWork, openDraft, useTalentDraftStore } from 'stores/talentDraft';
+import { useSpecTitle } from 'ui/hooks/useSpecTitle';
 import { showCalculatorToast } from './showCalculatorToast';
 
 /**
@@ -11,6 +12,7 @@ import { showCalculatorToast } from './showCalculatorToast';
  */
 export function useTalentsScreen(navigation, { characterId, buildId } = {}) {
     const { t } = useTranslation();
+    const formatSpecTitle = useSpecTitle();
     const draft = useTalentDraftStore((state) => state.draft);
     const [openSheetName, setOpenSheetName] = useState(null);
     const [pendingRequest, setPendingRequest] = useState(null);
@@ -73,7 +75,7 @@ export function useTalentsScreen(navigation, { characterId, buildId } = {}) {
         const isOtherSpec = draft !== null && draft.specId !== talents.specId;
         requestOpen({
             content: { ...content, specId: talents.specId, isEdited: true },
-            otherSpecName: isOtherSpec && t('talents.specName', talents),
+            otherSpecName: isOtherSpec && formatSpecTitle(talents),
             successMessage: t('talents.transfer.imported')
         });
     }

@@ -10,6 +10,7 @@ import { findSpec } from 'domain/talents/build';
 import { Chip } from 'ui/components/Chip';
 import { SectionTitle } from 'ui/components/SectionTitle';
 import { SkeletonRows } from 'ui/components/SkeletonRows';
+import { useSpecTitle } from 'ui/hooks/useSpecTitle';
 import { Icon } from 'ui/primitives/Icon';
 import { QueryView } from 'ui/widgets/QueryView';
 import { ClassGrid, ClassGridSkeleton } from './ClassGrid';
@@ -34,6 +35,7 @@ export function BuildPicker({ draft, onPick }) {
 
 function PickerSteps({ classes, draft, onPick }) {
     const { t } = useTranslation();
+    const formatSpecTitle = useSpecTitle();
     const draftClass = findSpec(classes, draft?.specId)?.playableClass;
     const [playableClass, setPlayableClass] = useState(draftClass);
     const [spec, setSpec] = useState();
@@ -64,7 +66,7 @@ function PickerSteps({ classes, draft, onPick }) {
             <StepHeader
                 step={3}
                 title={t('talents.picker.heroTree')}
-                backLabel={t('talents.specName', { specName: spec.name, className: playableClass.name })}
+                backLabel={formatSpecTitle({ specName: spec.name, className: playableClass.name })}
                 onBack={() => setSpec(undefined)}
             />
             <HeroTreeStep
