@@ -24,6 +24,7 @@ test('acceptance check 9: Load more shows 50, 100 and then 120 results', async (
 
     for (const shownCount of [50, 100]) {
         await auctions.scrollTo(page.getByText(`Showing ${shownCount} of 120`));
+        await expect(auctions.getButton(/^Watch /)).toHaveCount(shownCount);
         await auctions.loadMoreButton.click();
     }
 

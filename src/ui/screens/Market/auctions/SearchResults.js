@@ -22,6 +22,9 @@ import { ResultRow } from './ResultRow';
 import { useSearchResults } from './useSearchResults';
 import { useSnapshotSubtitle } from './useSnapshotSubtitle';
 
+/** The number of items in a page of GET /auctions. */
+const PAGE_SIZE = 50;
+
 /**
  * The results of one query in one market, and the sheet of the tapped item.
  *
@@ -54,7 +57,8 @@ export function SearchResults(props) {
                 data={items}
                 keyExtractor={getItemKey}
                 // A new page renders at once. In batches, it would move Load more away during the next press.
-                initialNumToRender={items.length}
+                initialNumToRender={PAGE_SIZE}
+                maxToRenderPerBatch={PAGE_SIZE}
                 keyboardShouldPersistTaps='handled'
                 keyboardDismissMode='on-drag'
                 aria-busy={search.isPlaceholderData}
