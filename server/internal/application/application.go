@@ -123,6 +123,7 @@ func (a *Application) wireRouter() (err error) {
 	a.liveHandler.Broker, a.liveHandler.Auth, a.liveHandler.Connections = a.Broker, a.Auth, a.daemons
 	a.Handler, err = httpapi.NewRouter(httpapi.Options{
 		Config: a.Config, Handlers: &a.handlers, Live: &a.liveHandler, Auth: a.Auth, Metrics: a.Metrics, Logger: a.Logger,
+		IsDatabaseUnavailable: postgres.IsUnavailable,
 	})
 	return err
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
+	"fmt"
 	"log/slog"
 	"net/http"
 
@@ -34,11 +35,15 @@ var (
 
 // problemWriter turns errors into application/problem+json responses.
 type problemWriter struct {
-	logger *slog.Logger
+	logger                *slog.Logger
+	isDatabaseUnavailable func(error) bool
 }
 
 // write sends the problem.Error in the chain of err. The text of any other error goes only to the log.
 func (p problemWriter) write(w http.ResponseWriter, r *http.Request, err error) {
+	if p.isDatabaseUnavailable(err) {
+		err = fmt.Errorf("%w: %w", errDatabaseUnavailable, err)
+	}
 	known, isKnown := errors.AsType[*problem.Error](err)
 	switch {
 	case isKnown && known.Kind == problem.Unavailable:

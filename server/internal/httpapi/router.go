@@ -46,11 +46,13 @@ type Options struct {
 	Auth     *auth.Service
 	Metrics  *metrics.Metrics
 	Logger   *slog.Logger
+	// IsDatabaseUnavailable tells a database outage, which is answered with 503, from other storage errors.
+	IsDatabaseUnavailable func(error) bool
 }
 
 // NewRouter returns the handler of the whole API.
 func NewRouter(options Options) (http.Handler, error) {
-	problems := problemWriter{logger: options.Logger}
+	problems := problemWriter{logger: options.Logger, isDatabaseUnavailable: options.IsDatabaseUnavailable}
 	validateRequest, err := newRequestValidator(problems)
 	if err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)

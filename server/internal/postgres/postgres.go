@@ -5,8 +5,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
@@ -38,6 +40,15 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		return nil, fmt.Errorf("migrate the database: %w", err)
 	}
 	return pool, nil
+}
+
+// IsUnavailable reports whether err is a failure to connect, or PostgreSQL ending a session, as it does at shutdown.
+func IsUnavailable(err error) bool {
+	// The rest of SQLSTATE class 57 is the cancellation of a single query.
+	const shutdownCodePrefix = "57P"
+	_, isConnectErr := errors.AsType[*pgconn.ConnectError](err)
+	postgresErr, isPostgresErr := errors.AsType[*pgconn.PgError](err)
+	return isConnectErr || isPostgresErr && strings.HasPrefix(postgresErr.Code, shutdownCodePrefix)
 }
 
 func applyMigrations(ctx context.Context, pool *pgxpool.Pool) error {
