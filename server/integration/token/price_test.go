@@ -41,6 +41,32 @@ func TestGetToken_ReportsARegionWithoutAPrice(t *testing.T) {
 	server.NewClient("").Get("/token?region=eu").RequireProblem(http.StatusNotFound, "token_price_unknown")
 }
 
+// startWithoutAPrice returns a server that has answered one read of the EU price, which the publisher lacks.
+func startWithoutAPrice(t *testing.T) *testserver.Server {
+	server := testserver.Start(t)
+	server.Clock.Freeze(time.Now())
+	server.Publisher.SetTokenPrice("eu", 0)
+	server.NewClient("").Get("/token?region=eu")
+	return server
+}
+
+func TestGetToken_PollsARegionWithoutAPriceOnceAMinute(t *testing.T) {
+	server := startWithoutAPrice(t)
+	server.Clock.Advance(59 * time.Second)
+
+	server.NewClient("").Get("/token?region=eu").RequireProblem(http.StatusNotFound, "token_price_unknown")
+
+	require.Equal(t, 1, server.Publisher.CountRequests("/data/wow/token/"))
+}
+
+func TestGetToken_FindsAFirstPriceAfterAMinute(t *testing.T) {
+	server := startWithoutAPrice(t)
+	server.Publisher.SetTokenPrice("eu", 2_250_000_000)
+	server.Clock.Advance(time.Minute)
+
+	require.EqualValues(t, 2_250_000_000, getPrice(server).PriceCopper)
+}
+
 func TestGetToken_AnswersDuringAPublisherOutage(t *testing.T) {
 	server, _ := startServer(t)
 	server.Publisher.AddFault(standin.Fault{Match: "/token/", Status: http.StatusServiceUnavailable})

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -12,6 +13,9 @@ import (
 	"ninefold/server/internal/game"
 	"ninefold/server/internal/live"
 )
+
+// emptyPollInterval separates the polls that reads start while the publisher has no valid price for a region.
+const emptyPollInterval = time.Minute
 
 // Service records prices and answers from the record.
 type Service struct {
@@ -24,6 +28,9 @@ type Service struct {
 	Now     func() time.Time
 	// OnPriceRecorded is called after the commit of a new price, which can have added rows to the outbox.
 	OnPriceRecorded func(ctx context.Context)
+
+	// polledAtByRegion maps a game.Region to the time at which a poll that a read started was last answered.
+	polledAtByRegion sync.Map
 }
 
 // PollRegions polls the regions concurrently, so that one region's failure does not delay the others.
@@ -61,8 +68,11 @@ func (s *Service) GetPrice(ctx context.Context, region game.Region) (Snapshot, e
 	if !errors.Is(err, ErrUnknown) {
 		return snapshot, err
 	}
-	if err := s.pollRegion(ctx, region); err != nil {
-		return Snapshot{}, err
+	if polledAt, found := s.polledAtByRegion.Load(region); !found || s.Now().Sub(polledAt.(time.Time)) >= emptyPollInterval {
+		if err := s.pollRegion(ctx, region); err != nil {
+			return Snapshot{}, err
+		}
+		s.polledAtByRegion.Store(region, s.Now())
 	}
 	return s.Store.FindLatestPrice(ctx, region)
 }
