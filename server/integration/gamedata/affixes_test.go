@@ -74,6 +74,38 @@ func TestAffixes_AreUnavailableWhenNoLeaderboardListsThem(t *testing.T) {
 	server.NewClient("").Get(affixesPath).RequireProblem(503, "affixes_unavailable")
 }
 
+// startWithUnlistedAffixes returns a server that has found no affixes on the leaderboards of a new week.
+func startWithUnlistedAffixes(t *testing.T) *testserver.Server {
+	server, _ := startWithCachedAffixes(t)
+	server.Clock.Advance(game.WeekDuration)
+	server.Publisher.AddFault(standin.Fault{Match: "/mythic-leaderboard/", Status: 404})
+	getAffixes(server, game.LocaleEnglish)
+	server.WaitUntilIdle()
+	server.Publisher.ClearRequests()
+	return server
+}
+
+func TestAffixes_CostNoCallForAMinuteWhileUnlisted(t *testing.T) {
+	server := startWithUnlistedAffixes(t)
+	server.Clock.Advance(59 * time.Second)
+
+	getAffixes(server, game.LocaleEnglish)
+	server.WaitUntilIdle()
+
+	require.Zero(t, server.Publisher.CountRequests("/mythic-leaderboard/"))
+}
+
+func TestAffixes_AreRequestedAgainAfterAMinuteWhileUnlisted(t *testing.T) {
+	server := startWithUnlistedAffixes(t)
+	server.Publisher.ClearFaults()
+	server.Clock.Advance(time.Minute)
+
+	getAffixes(server, game.LocaleEnglish)
+	server.WaitUntilIdle()
+
+	require.Equal(t, server.Clock.Now().UnixMilli(), getAffixes(server, game.LocaleEnglish).FetchedAt)
+}
+
 func TestAffixes_AreUnavailableWithoutAPeriod(t *testing.T) {
 	server := testserver.Start(t)
 	server.Publisher.AddFault(standin.Fault{Match: "/mythic-keystone/period/", Status: 404})

@@ -24,6 +24,7 @@ func TestWeek_FollowsThePublishersPeriod(t *testing.T) {
 	server := testserver.Start(t)
 	server.Clock.Set(monday)
 	server.Publisher.SetReset(game.RegionKR, time.Date(2027, time.March, 17, 23, 0, 0, 0, time.UTC))
+	server.RunJob("game-data")
 
 	require.Equal(t, "Wed 24 Mar 23:00", getNextReset(server, "kr"))
 }
@@ -41,6 +42,7 @@ func TestWeek_AdvancesTheReportedScheduleDuringAnOutage(t *testing.T) {
 	server.Clock.Set(monday)
 	server.Publisher.SetReset(game.RegionKR, time.Date(2027, time.March, 17, 23, 0, 0, 0, time.UTC))
 	getNextReset(server, "kr")
+	server.WaitUntilIdle()
 	server.Publisher.AddFault(standin.Fault{Status: 503})
 	server.Clock.Advance(game.WeekDuration)
 

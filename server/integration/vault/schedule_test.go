@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"ninefold/server/dev/standin"
 	"ninefold/server/internal/game"
 	"ninefold/server/internal/vault"
 )
@@ -73,6 +74,18 @@ func TestMovedReset_KeepsHistory(t *testing.T) {
 			assert.Equal(t, expected, history[len(history)-1])
 		})
 	}
+}
+
+func TestHangingPeriod_KeepsTheCachedSeason(t *testing.T) {
+	server := startServer(t)
+	server.Publisher.AddFault(standin.Fault{Match: "/mythic-keystone/period/", Hang: true})
+	p := signIn(t, server, game.RegionEU)
+	require.Equal(t, http.StatusOK, p.Get("/vault/content?region=eu").Status)
+	p.play(buildKills(2))
+	p.getRoster()
+	require.Eventually(t, func() bool { return p.getRoster().PendingCount == 0 }, conditionTimeout, pollInterval)
+
+	assert.Equal(t, vault.AccuracyExact, p.getVault().Rows.Raid.Accuracy)
 }
 
 func TestSeasonChangeMidWeek_KeepsBossesAsEstimate(t *testing.T) {

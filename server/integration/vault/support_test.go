@@ -19,6 +19,9 @@ import (
 const (
 	accountID int64 = 100
 	day             = 24 * time.Hour
+	// conditionTimeout only ends a test that would otherwise hang.
+	conditionTimeout = 2 * time.Minute
+	pollInterval     = 20 * time.Millisecond
 )
 
 var (

@@ -3,7 +3,6 @@ package application
 import (
 	"context"
 	"errors"
-	"time"
 
 	"ninefold/server/internal/auth"
 	"ninefold/server/internal/character"
@@ -11,9 +10,6 @@ import (
 	"ninefold/server/internal/httpapi"
 	"ninefold/server/internal/postgres"
 )
-
-// seasonLookupTimeout keeps a hanging publisher from delaying a read of stored rows.
-const seasonLookupTimeout = 3 * time.Second
 
 type characterFeature struct {
 	Characters *character.Service
@@ -47,8 +43,6 @@ func (a *Application) wireCharacterFeature() error {
 
 // getCharacterSeason falls back to the season data until the publisher has reported a season.
 func (a *Application) getCharacterSeason(ctx context.Context, region game.Region) character.Season {
-	ctx, cancel := context.WithTimeout(ctx, seasonLookupTimeout)
-	defer cancel()
 	season, err := a.GameData.GetKeystoneSeason(ctx, region)
 	if err != nil {
 		return character.Season{ID: a.Season.Vault.SeasonID}

@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"sync"
 	"time"
 
 	"ninefold/server/internal/background"
@@ -15,13 +16,13 @@ import (
 )
 
 const (
-	// staticMaxAge refreshes static data well inside game.Retention even when the game build does not change.
-	staticMaxAge = 7 * 24 * time.Hour
 	// NotFoundMaxAge is how long a 404 is remembered.
 	NotFoundMaxAge = time.Hour
 	// refreshRetryInterval separates refresh attempts for one entry, across all instances.
 	refreshRetryInterval = 30 * time.Second
 )
+
+var errWaitTimeout = fmt.Errorf("%w: the missing entry was not fetched within maxWait", game.ErrUnavailable)
 
 // Key identifies an entry.
 type Key struct {
@@ -30,23 +31,6 @@ type Key struct {
 	Region game.Region
 	// Locale is empty for a value without text.
 	Locale game.Locale
-}
-
-// Policy says when an entry is stale.
-type Policy struct {
-	maxAge time.Duration
-	// buildLine is the game line whose build the entry belongs to, or empty for dynamic data.
-	buildLine game.Line
-}
-
-// Dynamic is the policy of data that is stale after maxAge.
-func Dynamic(maxAge time.Duration) Policy {
-	return Policy{maxAge: maxAge}
-}
-
-// Static is the policy of data that is stale when the game build of line changes.
-func Static(line game.Line) Policy {
-	return Policy{maxAge: staticMaxAge, buildLine: line}
 }
 
 // Entry is a cached value and the time when the publisher returned it.
@@ -79,6 +63,8 @@ type Cache struct {
 	tasks   *background.Group
 	metrics *metrics.Metrics
 	now     func() time.Time
+	// timedOutAtByKey maps a Key to the time at which a read last exceeded its Policy.maxWait.
+	timedOutAtByKey sync.Map
 }
 
 // New returns a Cache.
@@ -118,17 +104,7 @@ func (c *Cache) loadRecord(ctx context.Context, key Key, policy Policy, fetch fe
 		return nil, err
 	case record == nil:
 		c.metrics.CacheReads.WithLabelValues("miss").Inc()
-		return quota.Share(ctx, c.tasks, fmt.Sprint("cache ", key), func(ctx context.Context) (*Record, error) {
-			// Another caller can have stored the record since the read above.
-			if record, _, err := c.findRetainedRecord(ctx, key, policy); record != nil || err != nil {
-				return record, err
-			}
-			record, err := c.fetchRecord(ctx, build, fetch)
-			if err != nil {
-				return nil, err
-			}
-			return &record, c.store.SaveRecord(ctx, key, record)
-		})
+		return c.waitForRecord(ctx, key, policy, build, fetch)
 	case c.isStale(record, policy, build):
 		c.metrics.CacheReads.WithLabelValues("stale").Inc()
 		c.tasks.Go(ctx, "refresh "+key.Name, func(ctx context.Context) error {
@@ -138,6 +114,38 @@ func (c *Cache) loadRecord(ctx context.Context, key Key, policy Policy, fetch fe
 		c.metrics.CacheReads.WithLabelValues("hit").Inc()
 	}
 	return record, nil
+}
+
+// waitForRecord is createRecord within policy.maxWait.
+func (c *Cache) waitForRecord(ctx context.Context, key Key, policy Policy, build string, fetch fetchFunc) (*Record, error) {
+	if policy.maxWait == 0 {
+		return c.createRecord(ctx, key, policy, build, fetch)
+	}
+	if timedOutAt, found := c.timedOutAtByKey.Load(key); found && c.now().Sub(timedOutAt.(time.Time)) < refreshRetryInterval {
+		return nil, errWaitTimeout
+	}
+	ctx, cancel := context.WithTimeoutCause(ctx, policy.maxWait, errWaitTimeout)
+	defer cancel()
+	record, err := c.createRecord(ctx, key, policy, build, fetch)
+	if err != nil && errors.Is(context.Cause(ctx), errWaitTimeout) {
+		c.timedOutAtByKey.Store(key, c.now())
+		return nil, errWaitTimeout
+	}
+	return record, err
+}
+
+func (c *Cache) createRecord(ctx context.Context, key Key, policy Policy, build string, fetch fetchFunc) (*Record, error) {
+	return quota.Share(ctx, c.tasks, fmt.Sprint("cache ", key), func(ctx context.Context) (*Record, error) {
+		// Another caller can have stored the record since the read above.
+		if record, _, err := c.findRetainedRecord(ctx, key, policy); record != nil || err != nil {
+			return record, err
+		}
+		record, err := c.fetchRecord(ctx, build, fetch)
+		if err != nil {
+			return nil, err
+		}
+		return &record, c.store.SaveRecord(ctx, key, record)
+	})
 }
 
 func (c *Cache) findRetainedRecord(ctx context.Context, key Key, policy Policy) (*Record, string, error) {
@@ -151,7 +159,7 @@ func (c *Cache) findRetainedRecord(ctx context.Context, key Key, policy Policy) 
 func (c *Cache) isStale(record *Record, policy Policy, currentBuild string) bool {
 	maxAge := policy.maxAge
 	if record.Value == nil {
-		maxAge = min(maxAge, NotFoundMaxAge)
+		maxAge = min(maxAge, policy.notFoundMaxAge)
 	}
 	return record.Build != currentBuild || c.now().Sub(record.FetchedAt) >= maxAge
 }

@@ -16,6 +16,8 @@ import (
 const (
 	// affixesMaxAge only keeps the stored age short: a period's affixes do not change.
 	affixesMaxAge = 12 * time.Hour
+	// unlistedAffixesMaxAge separates the searches after a reset, while no leaderboard lists the new affixes.
+	unlistedAffixesMaxAge = time.Minute
 	// maxLeaderboardAttempts bounds the search for a leaderboard that lists its affixes.
 	maxLeaderboardAttempts = 3
 )
@@ -35,12 +37,13 @@ func (s *Service) GetAffixes(ctx context.Context, region game.Region, locale gam
 }
 
 func (s *Service) loadAffixes(ctx context.Context, region game.Region, locale game.Locale) (WeeklyAffixes, error) {
-	period, err := s.GetPeriod(ctx, region)
+	period, err := s.loadPeriod(ctx, region, schedulePolicy)
 	if err != nil {
 		return WeeklyAffixes{}, err
 	}
 	week := game.GetWeek(period.Start, period.Start)
-	levels, err := cache.Load(ctx, s.cache, buildAffixesKey(region, period.ID), cache.Dynamic(affixesMaxAge),
+	policy := cache.Dynamic(affixesMaxAge).WithNotFoundMaxAge(unlistedAffixesMaxAge)
+	levels, err := cache.Load(ctx, s.cache, buildAffixesKey(region, period.ID), policy,
 		func(ctx context.Context) ([]Affix, error) { return s.fetchAffixLevels(ctx, region, period.ID) })
 	if err != nil {
 		previous, findErr := cache.Find[[]Affix](ctx, s.cache, buildAffixesKey(region, period.ID-1))
@@ -75,7 +78,7 @@ func (s *Service) fetchAffixLevels(ctx context.Context, region game.Region, peri
 			return affixes, nil
 		}
 	}
-	return nil, ErrAffixesUnavailable
+	return nil, game.ErrNotFound
 }
 
 // addAffixText keeps the leaderboard's English name when the publisher has no document for the affix.

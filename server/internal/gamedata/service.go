@@ -17,9 +17,11 @@ const (
 	// scheduleMaxAge applies to the period, the season and the season's dungeon list.
 	scheduleMaxAge = time.Hour
 	dungeonMaxAge  = 24 * time.Hour
-	// periodTimeout bounds the wait for a first period, since the default schedule can stand in for it.
-	periodTimeout = 3 * time.Second
+	// scheduleMaxWait bounds the wait for a first period or season, since most readers have a default for it.
+	scheduleMaxWait = 3 * time.Second
 )
+
+var schedulePolicy = cache.Dynamic(scheduleMaxAge)
 
 // Service reads game data through the cache.
 type Service struct {
@@ -36,8 +38,6 @@ func NewService(source Source, builds BuildStore, cache *cache.Cache, now func()
 
 // GetWeek returns the current week by the publisher's last reported period, or by the default schedule without one.
 func (s *Service) GetWeek(ctx context.Context, region game.Region) game.Week {
-	ctx, cancel := context.WithTimeout(ctx, periodTimeout)
-	defer cancel()
 	period, err := s.GetPeriod(ctx, region)
 	if err != nil {
 		return game.GetDefaultWeek(region, s.now())
@@ -46,8 +46,13 @@ func (s *Service) GetWeek(ctx context.Context, region game.Region) game.Week {
 }
 
 // GetPeriod returns the current period. It advances at the reset even when the publisher does not answer.
+// It waits at most scheduleMaxWait for the publisher.
 func (s *Service) GetPeriod(ctx context.Context, region game.Region) (Period, error) {
-	entry, err := cache.Load(ctx, s.cache, cache.Key{Name: "period", Region: region}, cache.Dynamic(scheduleMaxAge),
+	return s.loadPeriod(ctx, region, schedulePolicy.WithMaxWait(scheduleMaxWait))
+}
+
+func (s *Service) loadPeriod(ctx context.Context, region game.Region, policy cache.Policy) (Period, error) {
+	entry, err := cache.Load(ctx, s.cache, cache.Key{Name: "period", Region: region}, policy,
 		func(ctx context.Context) (Period, error) { return s.source.FetchCurrentPeriod(ctx, region) })
 	if err != nil {
 		return Period{}, err
@@ -57,10 +62,19 @@ func (s *Service) GetPeriod(ctx context.Context, region game.Region) (Period, er
 	return Period{ID: reported.ID + int(start.Sub(reported.Start)/game.WeekDuration), Start: start}, nil
 }
 
-// GetKeystoneSeason returns the current Mythic+ season.
+// GetKeystoneSeason returns the current Mythic+ season. It waits at most scheduleMaxWait for the publisher.
 func (s *Service) GetKeystoneSeason(ctx context.Context, region game.Region) (KeystoneSeason, error) {
+	return s.loadKeystoneSeason(ctx, region, schedulePolicy.WithMaxWait(scheduleMaxWait))
+}
+
+// WaitForKeystoneSeason is GetKeystoneSeason without its time limit, for a caller that has no default season.
+func (s *Service) WaitForKeystoneSeason(ctx context.Context, region game.Region) (KeystoneSeason, error) {
+	return s.loadKeystoneSeason(ctx, region, schedulePolicy)
+}
+
+func (s *Service) loadKeystoneSeason(ctx context.Context, region game.Region, policy cache.Policy) (KeystoneSeason, error) {
 	key := cache.Key{Name: "keystone-season", Region: region}
-	entry, err := cache.Load(ctx, s.cache, key, cache.Dynamic(scheduleMaxAge),
+	entry, err := cache.Load(ctx, s.cache, key, policy,
 		func(ctx context.Context) (KeystoneSeason, error) {
 			return s.source.FetchCurrentKeystoneSeason(ctx, region)
 		})
@@ -107,15 +121,15 @@ func (s *Service) ListSeasonDungeons(ctx context.Context, region game.Region, lo
 
 func (s *Service) listLeaderboards(ctx context.Context, region game.Region) ([]Leaderboard, error) {
 	key := cache.Key{Name: "leaderboards", Region: region}
-	entry, err := cache.Load(ctx, s.cache, key, cache.Dynamic(scheduleMaxAge),
+	entry, err := cache.Load(ctx, s.cache, key, schedulePolicy,
 		func(ctx context.Context) ([]Leaderboard, error) { return s.source.FetchLeaderboards(ctx, region) })
 	return entry.Value, err
 }
 
 // RefreshRegion records the current game builds of region and keeps its period and season in the cache.
 func (s *Service) RefreshRegion(ctx context.Context, region game.Region) error {
-	_, periodErr := s.GetPeriod(ctx, region)
-	_, seasonErr := s.GetKeystoneSeason(ctx, region)
+	_, periodErr := s.loadPeriod(ctx, region, schedulePolicy)
+	_, seasonErr := s.WaitForKeystoneSeason(ctx, region)
 	return errors.Join(
 		periodErr, seasonErr, s.refreshBuild(ctx, region, game.LineRetail), s.refreshBuild(ctx, region, game.LineForever))
 }

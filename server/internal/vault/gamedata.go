@@ -3,19 +3,16 @@ package vault
 import (
 	"context"
 	"errors"
-	"time"
 
 	"ninefold/server/internal/game"
 	"ninefold/server/internal/gamedata"
 )
 
-// periodTimeout bounds the wait for game data that is not cached yet, since a vault can be calculated without it.
-const periodTimeout = 3 * time.Second
-
 // GameData is the part of gamedata.Service that the vault uses.
 type GameData interface {
 	GetPeriod(ctx context.Context, region game.Region) (gamedata.Period, error)
 	GetKeystoneSeason(ctx context.Context, region game.Region) (gamedata.KeystoneSeason, error)
+	WaitForKeystoneSeason(ctx context.Context, region game.Region) (gamedata.KeystoneSeason, error)
 	GetInstance(ctx context.Context, region game.Region, locale game.Locale, id int) (gamedata.Instance, error)
 	ListSeasonDungeons(ctx context.Context, region game.Region, locale game.Locale) ([]gamedata.Dungeon, error)
 }
@@ -38,7 +35,7 @@ func (s *Service) GetContent(ctx context.Context, region game.Region, locale gam
 		content.Dungeons = append(content.Dungeons, dungeons...)
 	}
 
-	keystoneSeason, err := s.deps.GameData.GetKeystoneSeason(ctx, region)
+	keystoneSeason, err := s.deps.GameData.WaitForKeystoneSeason(ctx, region)
 	if err != nil || keystoneSeason.ID != s.deps.Season.Vault.SeasonID {
 		return content, err
 	}
@@ -58,8 +55,6 @@ func (s *Service) GetContent(ctx context.Context, region game.Region, locale gam
 // getPeriod returns the current period of region. Until the publisher has reported one, the week follows the
 // default schedule and the season is unknown.
 func (s *Service) getPeriod(ctx context.Context, region game.Region) Period {
-	ctx, cancel := context.WithTimeout(ctx, periodTimeout)
-	defer cancel()
 	period := Period{Week: game.GetDefaultWeek(region, s.deps.Now())}
 	if reported, err := s.deps.GameData.GetPeriod(ctx, region); err == nil {
 		period.Week, period.ID = game.GetWeek(reported.Start, reported.Start), reported.ID
