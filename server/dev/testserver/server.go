@@ -47,20 +47,26 @@ type Server struct {
 // Start returns a Server. Each of settings overrides environment variables.
 func Start(t testing.TB, settings ...map[string]string) *Server {
 	t.Helper()
-	merged := map[string]string{}
-	for _, overrides := range settings {
-		maps.Copy(merged, overrides)
-	}
+	merged := mergeSettings(nil, settings)
 	if merged["DATABASE_URL"] == "" {
 		merged["DATABASE_URL"] = CreateDatabase(t)
 	}
 	return startInstance(t, StartPublisher(t), merged)
 }
 
-// StartInstance returns another instance with the same database, publisher and settings.
-func (s *Server) StartInstance() *Server {
+// StartInstance returns another instance with the same database, publisher and settings, except for overrides.
+func (s *Server) StartInstance(overrides ...map[string]string) *Server {
 	s.t.Helper()
-	return startInstance(s.t, s.Publisher, s.settings)
+	return startInstance(s.t, s.Publisher, mergeSettings(s.settings, overrides))
+}
+
+func mergeSettings(base map[string]string, overrides []map[string]string) map[string]string {
+	merged := map[string]string{}
+	maps.Copy(merged, base)
+	for _, settings := range overrides {
+		maps.Copy(merged, settings)
+	}
+	return merged
 }
 
 // CreateDatabase returns the URL of an empty database that is dropped when the test ends.

@@ -60,7 +60,9 @@ func TestBadDocument_ReplacesNoStoredData(t *testing.T) {
 }
 
 func TestHangingSummary_ReplacesNoStoredData(t *testing.T) {
-	server, specPlayer := startWithLoadedRoster(t, map[string]string{"PUBLISHER_TIMEOUT": "2s"})
+	server, specPlayer := startWithLoadedRoster(t)
+	// Only the refresh runs under the short timeout, so that a slow machine cannot fail the first load.
+	specPlayer = specPlayer.onInstance(server.StartInstance(map[string]string{"PUBLISHER_TIMEOUT": "2s"}))
 	expected := findRow(t, specPlayer.getRoster(), emberlynID)
 	expected.Failed = true
 	server.Publisher.AddFault(standin.Fault{Match: "/emberlyn?", Hang: true})

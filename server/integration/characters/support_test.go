@@ -66,9 +66,9 @@ func startWithCharacters(t *testing.T, characters ...standin.Character) (*testse
 }
 
 // startWithLoadedRoster loads the spec account's roster and then empties the publisher's request log.
-func startWithLoadedRoster(t *testing.T, settings ...map[string]string) (*testserver.Server, player) {
+func startWithLoadedRoster(t *testing.T) (*testserver.Server, player) {
 	t.Helper()
-	server := startServer(t, settings...)
+	server := startServer(t)
 	specPlayer := signIn(t, server, standin.SpecAccountID)
 	specPlayer.loadRoster()
 	server.Publisher.ClearRequests()
