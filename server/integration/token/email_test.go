@@ -102,7 +102,7 @@ func TestAlertMail_FollowsALanguageChange(t *testing.T) {
 
 	reportPrice(f.server, lowPriceCopper)
 
-	require.Equal(t, "유럽 WoW 토큰이 200,000골드 이하로 내렸습니다", f.getLastMessage().Subject)
+	require.Equal(t, "유럽 WoW 토큰이 200,000골드 이하로 내렸어요", f.getLastMessage().Subject)
 }
 
 func TestAlertMail_IsNotSentToAnUnconfirmedAddress(t *testing.T) {

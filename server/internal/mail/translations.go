@@ -46,20 +46,20 @@ var translations = map[notification.Language]translation{
 	"ko": {
 		CodeSubject: "Ninefold 인증 코드: %s",
 		CodeHeading: "이메일 주소를 인증해 주세요",
-		CodeParagraph: "토큰 알림을 이메일로 받으려면 Ninefold에 이 코드를 입력하세요. 코드는 %d분 동안 유효합니다. " +
-			"요청한 적이 없다면 이 메일은 무시하셔도 됩니다.",
+		CodeParagraph: "토큰 알림을 이메일로 받으려면 Ninefold에 이 코드를 입력하세요. 코드는 %d분 동안 유효해요. " +
+			"요청한 적이 없다면 이 메일은 무시하셔도 돼요.",
 		RegionNames: map[game.Region]string{"us": "북미", "eu": "유럽", "kr": "한국", "tw": "대만"},
 		AlertHeadings: map[alert.Direction]string{
-			alert.DirectionAbove: "%s WoW 토큰이 %d골드 이상으로 올랐습니다",
-			alert.DirectionBelow: "%s WoW 토큰이 %d골드 이하로 내렸습니다",
+			alert.DirectionAbove: "%s WoW 토큰이 %d골드 이상으로 올랐어요",
+			alert.DirectionBelow: "%s WoW 토큰이 %d골드 이하로 내렸어요",
 		},
 		AlertPrice:            "현재 %d골드",
 		AlertParagraph:        "이 알림을 또 받으려면 Ninefold의 시세 화면에서 다시 켜 주세요.",
 		Unsubscribe:           "수신 거부",
 		UnsubscribeHeading:    "이메일 알림을 그만 받을까요?",
-		UnsubscribeParagraph:  "이메일 주소가 삭제됩니다. 앱 알림은 계속 받을 수 있습니다.",
-		UnsubscribedHeading:   "수신 거부가 완료되었습니다",
-		UnsubscribedParagraph: "이메일 주소를 삭제했습니다. 언제든 Ninefold에서 다시 등록할 수 있습니다.",
-		Notice:                "Ninefold는 비공식 앱이며 Blizzard Entertainment와 제휴하거나 승인을 받지 않았습니다.",
+		UnsubscribeParagraph:  "이메일 주소가 삭제돼요. 앱 알림은 계속 받을 수 있어요.",
+		UnsubscribedHeading:   "수신 거부를 완료했어요",
+		UnsubscribedParagraph: "이메일 주소를 삭제했어요. 언제든 Ninefold에서 다시 등록할 수 있어요.",
+		Notice:                "Ninefold는 비공식 앱으로, Blizzard Entertainment와 제휴 관계가 없으며 승인을 받지 않았습니다.",
 	},
 }
