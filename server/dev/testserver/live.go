@@ -41,11 +41,16 @@ func (s *Server) ConnectLive(subscription LiveSubscription) *LiveConnection {
 	connection, response, err := websocket.DefaultDialer.DialContext(s.t.Context(), url, nil)
 	require.NoError(s.t, err)
 	defer response.Body.Close()
-	s.t.Cleanup(func() { _ = connection.Close() })
-	require.NoError(s.t, connection.WriteJSON(subscription))
 	live := &LiveConnection{t: s.t, connection: connection}
+	s.t.Cleanup(live.Close)
+	require.NoError(s.t, connection.WriteJSON(subscription))
 	live.WaitForEvent("ready")
 	return live
+}
+
+// Close closes the WebSocket. It also runs when the test ends.
+func (c *LiveConnection) Close() {
+	_ = c.connection.Close()
 }
 
 // ReadEvent returns the next event.
