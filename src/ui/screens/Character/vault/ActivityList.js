@@ -18,9 +18,10 @@ export function ActivityList({ row, color, content }) {
     const { t } = useTranslation();
     const groups = groupActivities(row);
     const hasHiddenKeyLevels = groups.some((group) => group.isMinimum);
+    const hasItemLevels = groups.some((group) => group.itemLevel);
     return (
         <>
-            <SectionTitle title={t('vault.sheet.counted')} />
+            <SectionTitle title={t('vault.sheet.counted')} detail={hasItemLevels && t('vault.sheet.itemLevel')} />
             <View>
                 {groups.map((group, index) => (
                     <ActivityRow
@@ -46,6 +47,8 @@ function ActivityRow({ group, name, color, ...position }) {
     const { formatWeekdayTime } = useFormat();
     const title = group.count > 1 ? t('vault.repeated', { name, count: group.count }) : name;
     const grade = formatGrade(t, group);
+    const itemLevel = group.itemLevel && formatItemLevel(t, group);
+    const itemLevelLabel = itemLevel && `${t('vault.sheet.itemLevel')} ${itemLevel}`;
     const detail = [
         group.completedAt && formatWeekdayTime(group.completedAt),
         group.isOverTime && t('vault.sheet.overTime')
@@ -54,7 +57,11 @@ function ActivityRow({ group, name, color, ...position }) {
         .join(' · ');
 
     return (
-        <CardRow label={[title, grade, detail].filter(Boolean).join(', ')} style={styles.row} {...position}>
+        <CardRow
+            label={[title, grade, detail, itemLevelLabel].filter(Boolean).join(', ')}
+            style={styles.row}
+            {...position}
+        >
             <View style={styles.titles}>
                 <Text weight='medium'>{title}</Text>
                 {Boolean(detail) && (
@@ -64,12 +71,17 @@ function ActivityRow({ group, name, color, ...position }) {
                 )}
             </View>
             <Badge label={grade} color={group.difficulty || group.level ? color : colors.textSecondary} />
-            {Boolean(group.itemLevel) && <Text weight='semibold'>{formatItemLevel(t, group)}</Text>}
+            {Boolean(itemLevel) && (
+                <Text weight='semibold' align='right' style={styles.itemLevel}>
+                    {itemLevel}
+                </Text>
+            )}
         </CardRow>
     );
 }
 
 const styles = StyleSheet.create({
     row: { minHeight: 46, paddingVertical: spacing.sm },
-    titles: { flex: 1 }
+    titles: { flex: 1 },
+    itemLevel: { minWidth: 34 }
 });

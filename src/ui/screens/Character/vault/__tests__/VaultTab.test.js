@@ -83,7 +83,7 @@ describe('row sheet', () => {
 
         await pressButton(/^Raid/);
 
-        expect(await screen.findByLabelText('First Boss, Heroic')).toBeOnTheScreen();
+        expect(await screen.findByLabelText('First Boss, Heroic, Item level 318')).toBeOnTheScreen();
         expect(screen.getAllByText(/ Boss$/).map((text) => text.props.children)).toEqual(['First Boss', 'Second Boss']);
     });
 
@@ -121,7 +121,7 @@ describe('row sheet', () => {
 
         await pressButton(/^Dungeons/);
 
-        expect(await screen.findByLabelText('Mythic+ dungeon, +10')).toBeOnTheScreen();
+        expect(await screen.findByLabelText('Mythic+ dungeon, +10, Item level 318')).toBeOnTheScreen();
     });
 });
 
