@@ -84,6 +84,8 @@ export const BoardRow = memo(function BoardRow({ character, showsRealm, isLast, 
                     weight='semibold'
                     color={getClassColor(character.classId)}
                     numberOfLines={1}
+                    adjustsFontSizeToFit
+                    minimumFontScale={0.75}
                     style={styles.nameText}
                 >
                     {character.name}

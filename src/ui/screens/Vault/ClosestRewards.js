@@ -13,7 +13,9 @@ import { sectionStyles } from './styles';
 
 const COLLAPSED_ROW_COUNT = 3;
 const EXPANDED_ROW_COUNT = 12;
-const ICON_SIZE = 38;
+
+/** It sets the height of a row, which the skeleton matches. */
+export const REWARD_ICON_SIZE = 38;
 
 /**
  * The slots that need the fewest activities, across all characters.
@@ -46,7 +48,7 @@ export function ClosestRewards({ characters, onOpenCharacter }) {
                 ))}
                 {rewards.length === 0 && (
                     <CardRow isFirst isLast>
-                        <Glyph name='open-treasure-chest' size={ICON_SIZE} color={colors.gold} />
+                        <Glyph name='open-treasure-chest' size={REWARD_ICON_SIZE} color={colors.gold} />
                         <RowTitles title={t('vault.closest.complete')} caption={t('vault.closest.completeMessage')} />
                     </CardRow>
                 )}
@@ -60,7 +62,7 @@ function RewardRow({ reward: { character, rowName, count, remainingCount }, ...r
     const title = t(`vault.closest.${rowName}`, { count: remainingCount });
     return (
         <CardRow label={`${title}, ${character.name}`} {...rowProps}>
-            <CharacterIcon character={character} size={ICON_SIZE} />
+            <CharacterIcon character={character} size={REWARD_ICON_SIZE} />
             <RowTitles title={title} caption={`${character.name} · ${character.realmName}`} />
             <Badge label={`${count} / ${count + remainingCount}`} color={colors[rowName]} />
         </CardRow>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SectionTitle } from 'ui/components/SectionTitle';
 import { SkeletonRows } from 'ui/components/SkeletonRows';
 import { BoardHeader, BoardSkeletonRows } from './BoardRows';
+import { REWARD_ICON_SIZE } from './ClosestRewards';
 import { sectionStyles } from './styles';
 
 /** The Vault tab's shape while the roster loads. */
@@ -12,7 +13,7 @@ export function VaultSkeleton() {
         <>
             <View style={sectionStyles.section}>
                 <SectionTitle title={t('vault.closest.title')} />
-                <SkeletonRows count={3} />
+                <SkeletonRows count={3} tileSize={REWARD_ICON_SIZE} />
             </View>
             <View>
                 <BoardHeader />
