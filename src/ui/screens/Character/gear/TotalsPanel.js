@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from 'assets/theme';
 import { Banner } from 'ui/components/Banner';
@@ -49,7 +49,7 @@ export function TotalsPanel({ section, onRetry }) {
 
 function Totals({ totals }) {
     const { t } = useTranslation();
-    const { formatNumber, formatPercent } = useFormat();
+    const { formatPercent } = useFormat();
     const secondaryStats = Object.keys(SECONDARY_STAT_COLORS);
     const barPercent = Math.max(DEFAULT_BAR_PERCENT, ...secondaryStats.map((stat) => totals[stat].percent));
     const otherPrimaryStats = PRIMARY_STATS.filter((stat) => stat !== totals.primaryStat);
@@ -58,15 +58,16 @@ function Totals({ totals }) {
         <Card style={styles.grid}>
             {[totals.primaryStat, 'stamina'].map((stat) => (
                 <Text key={stat} variant='caption' color={colors.textSecondary} style={styles.cell}>
-                    <Text variant='heading' color={colors.text}>
-                        {formatNumber(totals[stat])}
-                    </Text>
-                    {` ${t(`character.stats.${stat}`)}`}
+                    <StatAmount
+                        stat={stat}
+                        amount={totals[stat]}
+                        amountText={<Text variant='heading' color={colors.text} />}
+                    />
                 </Text>
             ))}
             {otherPrimaryStats.map((stat) => (
                 <Text key={stat} variant='caption' color={colors.textSecondary} style={[styles.cell, styles.minorCell]}>
-                    {`${formatNumber(totals[stat])} ${t(`character.stats.${stat}`)}`}
+                    <StatAmount stat={stat} amount={totals[stat]} amountText={<Text />} />
                 </Text>
             ))}
             {secondaryStats.map((stat) => {
@@ -86,6 +87,14 @@ function Totals({ totals }) {
             })}
         </Card>
     );
+}
+
+/** A stat's name and amount, in the word order of the interface language. */
+function StatAmount({ stat, amount, amountText }) {
+    const { t } = useTranslation();
+    const { formatNumber } = useFormat();
+    const values = { amount: formatNumber(amount), name: t(`character.stats.${stat}`) };
+    return <Trans i18nKey='character.gear.statAmount' values={values} components={{ amount: amountText }} />;
 }
 
 const styles = StyleSheet.create({
