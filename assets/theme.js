@@ -34,7 +34,7 @@ export const colors = {
     world: PINK,
 
     positive: '#5BE39B',
-    negative: '#FF7A8A',
+    negative: '#FF96A3',
     warning: '#FFD36B',
     danger: '#C0392B',
 

@@ -32,3 +32,7 @@ test.each(Object.entries({ ...classColors, ...qualityColors, negative: colors.ne
 test('secondary text is readable on a card inside a sheet', () => {
     expect(getContrast(colors.textSecondary, blendCard(colors.sheet))).toBeGreaterThanOrEqual(MIN_CONTRAST);
 });
+
+test('a falling price is readable on a card inside a sheet', () => {
+    expect(getContrast(colors.negative, blendCard(colors.sheet))).toBeGreaterThanOrEqual(MIN_CONTRAST);
+});
