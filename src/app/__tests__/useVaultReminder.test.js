@@ -42,6 +42,14 @@ test('schedules a reminder that names the characters with empty slots', async ()
     });
 });
 
+test("turns the reminder off from a press on the switch's text", async () => {
+    const { notifications } = await enableReminder();
+
+    fireEvent.press(screen.getByText('Remind me before the reset'));
+
+    await waitFor(() => expect(notifications.getScheduled()).toHaveLength(0));
+});
+
 test("schedules next week's reminder too, so that it arrives without the app being opened", async () => {
     const { notifications } = await enableReminder();
 

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { colors, sizes, spacing } from 'assets/theme';
+import { colors, sizes, spacing, withAlpha } from 'assets/theme';
 import { Text } from 'ui/primitives/Text';
 
+const TRACK_COLORS = { false: colors.selected, true: withAlpha(colors.accent, 0.5) };
+
 /**
- * A labelled switch.
+ * A labelled switch. The switch is smaller than a touch target, so its text toggles it too.
  *
  * @param {object} props
  * @param {string} props.title
@@ -15,15 +17,28 @@ import { Text } from 'ui/primitives/Text';
 export function SwitchRow({ title, description, value, onValueChange, disabled }) {
     return (
         <View style={styles.row}>
-            <View style={styles.titles}>
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                disabled={disabled}
+                onPress={() => onValueChange(!value)}
+                style={styles.titles}
+            >
                 <Text weight='medium'>{title}</Text>
                 {Boolean(description) && (
                     <Text variant='caption' color={colors.textSecondary}>
                         {description}
                     </Text>
                 )}
-            </View>
-            <Switch aria-label={title} value={value} onValueChange={onValueChange} disabled={disabled} />
+            </Pressable>
+            <Switch
+                aria-label={title}
+                value={value}
+                onValueChange={onValueChange}
+                disabled={disabled}
+                thumbColor={value ? colors.accent : colors.textSecondary}
+                trackColor={TRACK_COLORS}
+            />
         </View>
     );
 }

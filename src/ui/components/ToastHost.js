@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from 'assets/theme';
+import { colors, radii, sizes, spacing } from 'assets/theme';
 import { dismissToast, useToastStore } from 'stores/toast';
 import { useIsModalOpen } from 'ui/components/ModalLayer';
 import { Text } from 'ui/primitives/Text';
@@ -46,7 +46,7 @@ function Toast({ toast, isTabBarVisible }) {
             visible
             duration={onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}
             onDismiss={() => dismissToast(id)}
-            action={onAction && { label: actionLabel, onPress: onAction }}
+            action={onAction && { label: actionLabel, onPress: onAction, contentStyle: styles.action }}
             wrapperStyle={isModalOpen ? { top: insets.top } : { paddingBottom }}
             style={styles.toast}
         >
@@ -57,5 +57,6 @@ function Toast({ toast, isTabBarVisible }) {
 
 const styles = StyleSheet.create({
     layer: { flex: 1, pointerEvents: 'box-none' },
+    action: { minHeight: sizes.touchTarget },
     toast: { marginHorizontal: spacing.screen, borderRadius: radii.md, borderWidth: 1, borderColor: colors.outline }
 });
