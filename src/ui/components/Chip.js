@@ -17,7 +17,7 @@ import { Touchable } from 'ui/primitives/Touchable';
 export function Chip({ label, leading, dropdown = false, accessibilityLabel, style, ...touchableProps }) {
     return (
         <Touchable label={accessibilityLabel ?? label} style={[styles.target, style]} {...touchableProps}>
-            <View style={styles.chip}>
+            <View style={[styles.chip, dropdown && styles.dropdownChip]}>
                 {leading}
                 <Text variant='caption' weight='medium' numberOfLines={1} style={styles.label}>
                     {label}
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
         borderRadius: radii.pill,
         backgroundColor: colors.fill
     },
+    dropdownChip: { gap: spacing.xs, paddingRight: spacing.sm },
     label: { flexShrink: 1 }
 });

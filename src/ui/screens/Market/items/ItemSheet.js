@@ -28,7 +28,7 @@ import { useAuctionText } from './useAuctionText';
  */
 export function ItemSheet({ item, line, isPriceKnown, isWatched, onToggleWatch, onClose, children }) {
     const { t } = useTranslation();
-    const { formatItemId, formatItemLevel, formatItemName } = useAuctionText();
+    const { formatItemLevel, formatItemName } = useAuctionText();
     const isListed = item.priceCopper !== null;
 
     return (
@@ -43,9 +43,11 @@ export function ItemSheet({ item, line, isPriceKnown, isWatched, onToggleWatch, 
                             {t(isPriceKnown ? 'auctions.item.none' : 'auctions.item.noPrice')}
                         </Text>
                     )}
-                    <Text variant='caption' color={colors.textSecondary}>
-                        {[item.itemLevel > 0 && formatItemLevel(item), formatItemId(item)].filter(Boolean).join(' · ')}
-                    </Text>
+                    {item.itemLevel > 0 && (
+                        <Text variant='caption' color={colors.textSecondary}>
+                            {formatItemLevel(item)}
+                        </Text>
+                    )}
                 </View>
             </View>
             {hasOutlierPrice(item) && <Banner message={t('auctions.sheet.outlier')} />}

@@ -9,7 +9,6 @@ export function useAuctionText() {
             petSpeciesId ? t('auctions.item.petId', { id: petSpeciesId }) : t('auctions.item.id', { id: itemId });
         const formatItemLevel = ({ itemLevel }) => t('auctions.item.level', { level: itemLevel });
         return {
-            formatItemId,
             formatItemLevel,
             /** A watched item has no name after its data has expired. */
             formatItemName: (item) => item.itemName || formatItemId(item),
