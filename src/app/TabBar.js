@@ -97,8 +97,8 @@ const styles = StyleSheet.create({
         borderTopColor: colors.border,
         backgroundColor: colors.tabBar
     },
-    tab: { flex: 1, height: BAR_HEIGHT, alignItems: 'center', justifyContent: 'flex-end', gap: 3, paddingBottom: 7 },
-    raisedTab: { height: BAR_HEIGHT + VAULT_BUTTON_RISE, marginTop: -VAULT_BUTTON_RISE, gap: 0 },
+    tab: { flex: 1, minHeight: BAR_HEIGHT, alignItems: 'center', justifyContent: 'flex-end', gap: 3, paddingBottom: 7 },
+    raisedTab: { minHeight: BAR_HEIGHT + VAULT_BUTTON_RISE, marginTop: -VAULT_BUTTON_RISE, gap: 0 },
     vaultButtonArea: { alignItems: 'center', justifyContent: 'center' },
     vaultButton: {
         width: VAULT_BUTTON_SIZE,

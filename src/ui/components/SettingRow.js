@@ -1,6 +1,6 @@
 import { AltArrowRightIcon } from '@solar-icons/react-native/linear/alt-arrow-right';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, spacing } from 'assets/theme';
+import { colors } from 'assets/theme';
 import { CardRow } from 'ui/components/CardRow';
 import { Icon } from 'ui/primitives/Icon';
 import { Text } from 'ui/primitives/Text';
@@ -27,18 +27,20 @@ export function SettingRow({ icon, title, description, value, color, isAction, l
         >
             <Icon icon={icon} color={color ?? colors.violet} />
             <View style={styles.titles}>
-                <View style={styles.titleLine}>
-                    <Text weight='medium' color={color} style={styles.title}>
-                        {title}
-                    </Text>
-                    {Boolean(value) && <Text color={colors.textSecondary}>{value}</Text>}
-                </View>
+                <Text weight='medium' color={color}>
+                    {title}
+                </Text>
                 {Boolean(description) && (
                     <Text variant='caption' color={colors.textSecondary}>
                         {description}
                     </Text>
                 )}
             </View>
+            {Boolean(value) && (
+                <Text color={colors.textSecondary} align='right' style={styles.value}>
+                    {value}
+                </Text>
+            )}
             {loading && <ActivityIndicator color={colors.accent} />}
             {showsArrow && <Icon icon={AltArrowRightIcon} size={18} color={colors.textSecondary} />}
         </CardRow>
@@ -47,7 +49,5 @@ export function SettingRow({ icon, title, description, value, color, isAction, l
 
 const styles = StyleSheet.create({
     titles: { flex: 1 },
-    // With large text the value wraps below the title, so that neither is squeezed.
-    titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
-    title: { flexShrink: 1 }
+    value: { maxWidth: '35%' }
 });

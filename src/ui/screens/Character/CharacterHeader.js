@@ -30,8 +30,10 @@ export function CharacterHeader({ character, onBack, onLoadTalents, children }) 
 
     return (
         <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
-            <Gradient colors={[withAlpha(classColor, 0.26), withAlpha(classColor, 0)]} direction='vertical' />
-            <Glyph name={getClassGlyph(character.classId)} size={190} color={classColor} style={styles.watermark} />
+            <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+                <Gradient colors={[withAlpha(classColor, 0.26), withAlpha(classColor, 0)]} direction='vertical' />
+                <Glyph name={getClassGlyph(character.classId)} size={190} color={classColor} style={styles.watermark} />
+            </View>
             <View style={[styles.row, styles.actions]}>
                 <IconButton icon={AltArrowLeftIcon} label={t('common.back')} onPress={onBack} />
                 {onLoadTalents && (
@@ -75,8 +77,9 @@ function formatSubtitle(
 }
 
 const styles = StyleSheet.create({
-    header: { gap: spacing.sm, paddingBottom: spacing.sm, overflow: 'hidden' },
-    watermark: { position: 'absolute', right: -24, bottom: 10, opacity: 0.11, pointerEvents: 'none' },
+    header: { gap: spacing.sm, paddingBottom: spacing.sm },
+    backdrop: { overflow: 'hidden', pointerEvents: 'none' },
+    watermark: { position: 'absolute', right: -24, bottom: 10, opacity: 0.11 },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.card, paddingHorizontal: spacing.screen },
     actions: { justifyContent: 'space-between', marginBottom: spacing.xs },
     loadTalents: {

@@ -77,7 +77,9 @@ function LoadedRow({ character, maxLevel, onOpen, onShowActions, isFirst, isLast
     const { formatNumber } = useFormat();
     const formatSpecTitle = useSpecTitle();
     const { name, classId, realmName, rulesetName, pinned, vault } = character;
-    const description = [formatSpecTitle(character), realmName || rulesetName].filter(Boolean).join(' · ');
+    const description = [formatSpecTitle(character), toUnbreakable(realmName || rulesetName)]
+        .filter(Boolean)
+        .join(' · ');
     const showsLevel = character.line === 'forever' || character.level < maxLevel;
     const levelText = showsLevel && t('home.row.level', { level: character.level });
     const note = getNote(character, t);
@@ -160,6 +162,11 @@ function VaultSummary({ vault }) {
             <VaultGrid vault={vault} />
         </View>
     );
+}
+
+/** A line that is too long wraps before the realm's name, not inside it. */
+function toUnbreakable(text) {
+    return text.replaceAll(' ', '\u00A0');
 }
 
 function getNote({ failed, pending, vault }, t) {

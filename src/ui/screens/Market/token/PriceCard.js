@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
+        columnGap: spacing.sm,
         marginTop: 2
     },
     price: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
