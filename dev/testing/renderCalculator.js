@@ -48,6 +48,11 @@ export function getNode(name) {
     return screen.getByRole('button', { name: new RegExp(`^${name}[^,]*, (rank|granted)`) });
 }
 
+/** Finds the header of the open build by its subtitle, such as "Sunfury · AoE". */
+export function findHeader(subtitle) {
+    return screen.findByRole('button', { name: new RegExp(`, ${subtitle}\\. Change specialization$`) });
+}
+
 /** Presses the last element with `role` and `name`, which is the one in the topmost sheet or dialog. */
 export async function press(name, role = 'button') {
     const elements = await screen.findAllByRole(role, { name });

@@ -65,7 +65,7 @@ export function Calculator({ query, draft, savedBuild, isTextMissing }) {
                 onSave={() => setOverlayName('save')}
             />
 
-            <NodeSheet editor={editor} selections={selections} />
+            <NodeSheet editor={editor} tree={tree} selections={selections} />
             <SearchSheet
                 visible={overlayName === 'search'}
                 trees={calculator.activeTrees}

@@ -31,7 +31,8 @@ export function DraftView({ draft, headerActions, onChangeSpec }) {
 
     const title = talents && !isTextMissing ? formatSpecTitle(talents) : t('talents.title');
     const heroTreeName = talents && findHeroTree(talents, draft.heroTreeId)?.name;
-    const subtitle = [heroTreeName, describeDraft(t, draft, savedBuild)].filter(Boolean).join(' · ');
+    const status = describeDraft(t, draft, savedBuild);
+    const subtitle = [heroTreeName, status].filter(Boolean).join(' · ');
 
     return (
         <>
@@ -49,9 +50,7 @@ export function DraftView({ draft, headerActions, onChangeSpec }) {
                             </Text>
                             <Icon icon={AltArrowDownIcon} size={16} color={colors.textSecondary} />
                         </View>
-                        <Text variant='caption' color={colors.textSecondary} numberOfLines={1} ellipsizeMode='middle'>
-                            {subtitle}
-                        </Text>
+                        <Subtitle heroTreeName={heroTreeName} status={status} />
                     </View>
                 </Touchable>
                 {headerActions}
@@ -64,6 +63,24 @@ export function DraftView({ draft, headerActions, onChangeSpec }) {
                 </ScreenScrollView>
             )}
         </>
+    );
+}
+
+/** When the line is too short, the hero tree's name is cut before the build's status is. */
+function Subtitle({ heroTreeName, status }) {
+    const textProps = { variant: 'caption', color: colors.textSecondary, numberOfLines: 1, ellipsizeMode: 'middle' };
+    if (!heroTreeName) {
+        return <Text {...textProps}>{status}</Text>;
+    }
+    return (
+        <View style={styles.titleRow}>
+            <Text {...textProps} ellipsizeMode='tail' style={styles.heroTreeName}>
+                {heroTreeName}
+            </Text>
+            <Text {...textProps} style={styles.status}>
+                · {status}
+            </Text>
+        </View>
     );
 }
 
@@ -89,5 +106,7 @@ const styles = StyleSheet.create({
     spec: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
     titles: { flex: 1 },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    title: { flexShrink: 1, lineHeight: 20 }
+    title: { flexShrink: 1, lineHeight: 20 },
+    heroTreeName: { flexShrink: 1 },
+    status: { maxWidth: '70%' }
 });

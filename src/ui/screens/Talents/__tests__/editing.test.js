@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { renderApp } from 'dev/testing/renderApp';
-import { getNode, press, renderCalculator, TALENT_ROUTES } from 'dev/testing/renderCalculator';
+import { findHeader, getNode, press, renderCalculator, TALENT_ROUTES } from 'dev/testing/renderCalculator';
 import * as rules from 'domain/talents/rules';
 
 const createDraft = (ranks) => ({
@@ -21,7 +21,7 @@ describe('picking', () => {
         await press('Fire', 'radio');
         await press('Sunfury', 'radio');
 
-        expect(await screen.findByText('Sunfury · New build')).toBeOnTheScreen();
+        expect(await findHeader('Sunfury · New build')).toBeOnTheScreen();
     });
 
     it("returns to the previous step on Android's back button", async () => {
@@ -44,7 +44,7 @@ describe('picking', () => {
         await press('Fire', 'radio');
         await press('Frostfire', 'radio');
 
-        expect(await screen.findByText('Frostfire · Not saved')).toBeOnTheScreen();
+        expect(await findHeader('Frostfire · Not saved')).toBeOnTheScreen();
         expect(await findTab('Class 1/5')).toBeOnTheScreen();
     });
 
@@ -157,6 +157,15 @@ describe('a long-press', () => {
         await press('Add rank');
 
         expect(await screen.findByText('Rank 1 of 2 · Passive')).toBeOnTheScreen();
+    });
+
+    it('says why a locked talent cannot be taken', async () => {
+        await renderCalculator({ draft: createDraft({ 102: 1 }) });
+
+        fireEvent(getNode('Nova'), 'longPress');
+
+        expect(await screen.findByText('Spend 2 more points above the line to unlock Nova.')).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Add rank' })).toBeDisabled();
     });
 
     it('does not let a locked choice be taken', async () => {

@@ -1,5 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createBuild, getNode, press, renderCalculator, submitBuildName } from 'dev/testing/renderCalculator';
+import {
+    createBuild,
+    findHeader,
+    getNode,
+    press,
+    renderCalculator,
+    submitBuildName
+} from 'dev/testing/renderCalculator';
 import { useBuildsStore } from 'stores/builds';
 
 const listBuilds = () => Object.values(useBuildsStore.getState());
@@ -17,7 +24,7 @@ it('stores the fields of a new build', async () => {
 
     await saveAs(' AoE ');
 
-    await screen.findByText('Sunfury · AoE');
+    await findHeader('Sunfury · AoE');
     const generatedFields = { id: expect.any(String), createdAt: expect.any(Number), updatedAt: expect.any(Number) };
     expect(listBuilds()).toEqual([createBuild(generatedFields)]);
 });
@@ -37,7 +44,7 @@ it('replaces the open build when the name is kept', async () => {
 
     await saveAs('AoE');
 
-    await screen.findByText('Sunfury · AoE');
+    await findHeader('Sunfury · AoE');
     expect(listBuilds().map((build) => build.nodes.length)).toEqual([2]);
 });
 
@@ -47,7 +54,7 @@ it('keeps the open build when saving under another name', async () => {
 
     await saveAs('Raid');
 
-    await screen.findByText('Sunfury · Raid');
+    await findHeader('Sunfury · Raid');
     expect(listBuilds().map((build) => build.nodes.length)).toEqual([1, 2]);
 });
 
@@ -55,11 +62,11 @@ it('counts an undo after saving as an edit', async () => {
     await renderSavedBuild(createBuild());
     fireEvent.press(getNode('Warding'));
     await saveAs('AoE');
-    await screen.findByText('Sunfury · AoE');
+    await findHeader('Sunfury · AoE');
 
     await press('Undo');
 
-    expect(await screen.findByText('Sunfury · AoE, edited')).toBeOnTheScreen();
+    expect(await findHeader('Sunfury · AoE, edited')).toBeOnTheScreen();
 });
 
 it('says so, and stays edited, when the device refuses the write', async () => {
@@ -70,7 +77,7 @@ it('says so, and stays edited, when the device refuses the write', async () => {
     await saveAs('AoE');
 
     expect(await screen.findByText(/^Couldn't save to this phone/)).toBeOnTheScreen();
-    expect(await screen.findByText('Sunfury · AoE, edited')).toBeOnTheScreen();
+    expect(await findHeader('Sunfury · AoE, edited')).toBeOnTheScreen();
 });
 
 describe('a build from before a patch', () => {
