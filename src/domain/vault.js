@@ -185,3 +185,12 @@ export function getClosestRewards(characters) {
         .filter((reward) => reward.remainingCount > 0)
         .sort((a, b) => a.remainingCount - b.remainingCount || b.count - a.count);
 }
+
+/**
+ * Whether the player can raise the row's count, which is until its last slot is observed as unlocked.
+ *
+ * @param {VaultRow} row
+ */
+export function isRowEditable(row) {
+    return row.observedCount < getMaxCount(row);
+}

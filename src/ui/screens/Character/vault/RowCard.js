@@ -2,7 +2,7 @@ import { AltArrowRightIcon } from '@solar-icons/react-native/linear/alt-arrow-ri
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from 'assets/theme';
-import { getMaxCount } from 'domain/vault';
+import { isRowEditable } from 'domain/vault';
 import { Button } from 'ui/components/Button';
 import { Card } from 'ui/components/Card';
 import { Glyph } from 'ui/primitives/Glyph';
@@ -51,7 +51,7 @@ export function RowCard({ vault, rowName, onOpen, onEdit }) {
                 <Text variant='caption' color={colors.textSecondary} style={[styles.fill, styles.accuracy]}>
                     {accuracy.label}
                 </Text>
-                {row.observedCount < getMaxCount(row) && (
+                {isRowEditable(row) && (
                     <Button
                         variant='text'
                         label={t('vault.edit.action')}

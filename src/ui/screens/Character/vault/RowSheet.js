@@ -5,7 +5,7 @@ import { LockKeyholeMinimalisticUnlockedIcon } from '@solar-icons/react-native/l
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, withAlpha } from 'assets/theme';
-import { countUnlockedSlots } from 'domain/vault';
+import { countUnlockedSlots, isRowEditable } from 'domain/vault';
 import { BottomSheet } from 'ui/components/BottomSheet';
 import { SectionTitle } from 'ui/components/SectionTitle';
 import { Icon } from 'ui/primitives/Icon';
@@ -42,7 +42,9 @@ export function RowSheet({ vault, rowName, contentQuery, onClose }) {
                     icon={EyeClosedIcon}
                     color={colors.textSecondary}
                     title={t('vault.sheet.notCounted')}
-                    text={t(`vault.notCounted.${rowName}`)}
+                    text={[t(`vault.notCounted.${rowName}`), isRowEditable(row) && t('vault.notCounted.editAdvice')]
+                        .filter(Boolean)
+                        .join(' ')}
                 />
             )}
         </BottomSheet>

@@ -59,7 +59,7 @@ test('sorts the board by the chosen order', async () => {
     await renderVault([buildVaultCharacter('Emberlyn'), buildVaultCharacter('Thornhide', { raid: 6 })]);
 
     fireEvent.press(await screen.findByRole('button', { name: 'Sort characters' }));
-    fireEvent.press(await screen.findByRole('radio', { name: 'Most slots' }));
+    fireEvent.press(await screen.findByRole('radio', { name: 'Vault slots' }));
 
     expect(listBoardNames()).toEqual(['Thornhide', 'Emberlyn']);
 });

@@ -114,6 +114,14 @@ describe('row sheet', () => {
         expect(await screen.findByText(/can't see ritual sites/)).toBeOnTheScreen();
     });
 
+    test('does not advise an edit of a full row', async () => {
+        await renderVaultTab(buildVaultCharacter('Emberlyn', { world: 8 }));
+
+        await pressButton(/^World/);
+
+        expect(await screen.findByText(/can't see ritual sites/)).not.toHaveTextContent(/Use Edit count/);
+    });
+
     test('still lists the counted runs when their names fail to load', async () => {
         await renderVaultTab(buildVaultCharacter('Emberlyn', { dungeons: 1 }), {
             'GET /vault/content': createProblem(503)
