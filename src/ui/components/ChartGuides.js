@@ -23,7 +23,8 @@ export function ChartGuides({ layout, selectedPoint, highLabel, lowLabel, format
     const marker = selectedPoint ?? points[points.length - 1];
     const highLabelTop = high.y - EXTREME_LABEL_GAP - LABEL_HEIGHT;
     const lowLabelTop = low.y + EXTREME_LABEL_GAP;
-    const isCrossingLabel = (y) => [highLabelTop, lowLabelTop].some((top) => y >= top && y <= top + LABEL_HEIGHT);
+    const isCrossingLabel = (y) =>
+        [highLabelTop, lowLabelTop].some((top) => y >= top && y <= top + LABEL_HEIGHT + EXTREME_LABEL_GAP);
 
     return (
         <View style={StyleSheet.absoluteFill}>

@@ -3,8 +3,9 @@ import { colors, spacing } from 'assets/theme';
 import { Text } from 'ui/primitives/Text';
 import { getItemColor } from './ItemIcon';
 
-/** The longest word that fits beside the price on a 360 dp screen. */
-const MAX_INLINE_WORD_LENGTH = 14;
+/** The dp of the screen's width that the margins, the icon and the figures take, and those of an average letter. */
+const RESERVED_WIDTH = 248;
+const LETTER_WIDTH = 8;
 
 /**
  * The text of an item row: the name in its quality's colour and its captions, beside the figures in `children`.
@@ -13,8 +14,8 @@ const MAX_INLINE_WORD_LENGTH = 14;
  * @param {{item: import('domain/auctions').AuctionItem, name: string, captions: (string | null)[]}} props
  */
 export function ItemSummary({ item, name, captions, children }) {
-    const { fontScale } = useWindowDimensions();
-    const hasLongWord = name.split(' ').some((word) => word.length * fontScale > MAX_INLINE_WORD_LENGTH);
+    const { width, fontScale } = useWindowDimensions();
+    const hasLongWord = name.split(' ').some((word) => word.length * LETTER_WIDTH * fontScale > width - RESERVED_WIDTH);
     const title = (
         <Text weight='semibold' color={getItemColor(item)} numberOfLines={3}>
             {name}

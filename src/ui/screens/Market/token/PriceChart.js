@@ -37,9 +37,8 @@ export const PriceChart = memo(function PriceChart({ points, alerts, onSelect })
     );
 
     function formatTargets(prices) {
-        const amounts = prices.map(
-            (copper) => abbreviateGold(copper / COPPER_PER_GOLD, i18n.language) ?? formatGold(copper)
-        );
+        const abbreviations = prices.map((copper) => abbreviateGold(copper / COPPER_PER_GOLD, i18n.language));
+        const amounts = abbreviations.includes(null) ? prices.map(formatGold) : abbreviations;
         return t('market.chart.target', { amount: amounts.join(' · ') });
     }
 

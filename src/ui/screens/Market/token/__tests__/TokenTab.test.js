@@ -79,6 +79,14 @@ describe('TokenTab', () => {
         expect(await screen.findByText(/^Alert \d/)).toHaveTextContent('Alert 201,550');
     });
 
+    it('writes adjacent targets in one format', async () => {
+        const alerts = [createAlert(), createAlert({ id: 'alert-2', targetGold: 200_010 })];
+        await renderTab({ 'GET /alerts': { alerts } }, { session: true });
+        await layOutChart();
+
+        expect(await screen.findByText(/^Alert \d/)).toHaveTextContent(/200,000/);
+    });
+
     it('explains a history of one price', async () => {
         await renderTab({ 'GET /token/history': { snapshots: [LATEST] } });
 
