@@ -24,7 +24,8 @@ const LABEL_COLORS = {
  * @param {string} [props.accessibilityLabel] Replaces `label` for screen readers.
  */
 export function Button({ label, onPress, variant = 'primary', icon, disabled, loading, accessibilityLabel, style }) {
-    const color = LABEL_COLORS[variant];
+    const isDisabledPrimary = variant === 'primary' && disabled;
+    const color = isDisabledPrimary ? colors.text : LABEL_COLORS[variant];
     const isText = variant === 'text';
     return (
         <Touchable
@@ -32,9 +33,9 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, lo
             onPress={onPress}
             disabled={disabled || loading}
             aria-busy={loading}
-            style={[styles.button, styles[variant], style]}
+            style={[styles.button, styles[variant], isDisabledPrimary && styles.disabledPrimary, style]}
         >
-            {variant === 'primary' && <Gradient colors={gradients.accent} radius={radii.md} />}
+            {variant === 'primary' && !disabled && <Gradient colors={gradients.accent} radius={radii.md} />}
             {loading && <ActivityIndicator color={color} />}
             {icon && !loading && <Icon icon={icon} size={isText ? 18 : 20} color={color} />}
             <Text
@@ -59,6 +60,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.md,
         borderRadius: radii.md
     },
+    disabledPrimary: { backgroundColor: colors.selected },
     secondary: { borderWidth: 1, borderColor: colors.outline },
     danger: {
         borderWidth: 1,
