@@ -99,7 +99,7 @@ describe('Mythic+', () => {
     it('lists every dungeon as unplayed before the first run of a season', async () => {
         await renderMythicPlus({ rating: null, unplayedDungeons: [{ id: 1, name: 'Spire' }] });
 
-        expect(await screen.findByText(/No rating this season/)).toBeOnTheScreen();
+        expect(await screen.findByText(/No score this season/)).toBeOnTheScreen();
         expect(screen.getByText('Spire')).toBeOnTheScreen();
     });
 });
