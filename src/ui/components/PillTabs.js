@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: 6,
+        paddingHorizontal: spacing.sm,
         borderRadius: radii.pill,
         borderWidth: 1,
         borderColor: colors.borderStrong
