@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     title: { flexShrink: 1, lineHeight: 20 },
     heroTreeName: { flexShrink: 1 },
-    status: { maxWidth: '70%' }
+    status: { flexShrink: 0, maxWidth: '70%' }
 });
